@@ -10,3 +10,6 @@ export const MAX_ACTIVE_CHORES = 500;
 export const MAX_MEMBERS = 2;
 
 export const UNDO_WINDOW_MS = 5000;
+
+export const MIN_YEAR = 1900;
+export const MAX_YEAR = 2199;

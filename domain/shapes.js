@@ -74,7 +74,7 @@
  * @property {string} id The id of the change that created it.
  * @property {string} choreId
  * @property {string} householdId
- * @property {CalendarDate} occurrenceDate The chore's `nextDue` before the tick.
+ * @property {CalendarDate} occurrenceDate The chore's `nextDue` before this completion.
  * @property {string} completedBy
  * @property {Timestamp} completedAt The time of the tap.
  * @property {boolean} onTime
