@@ -1,0 +1,2 @@
+export { deleteAccount, resumeAccountDeletions } from './deleteAccount.js';
+export { verifyCaller } from './verifyCaller.js';
