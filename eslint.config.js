@@ -48,7 +48,11 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     // Despite its name this resolver checks no types; it is the one that reads `exports` maps.
-    settings: { 'import/resolver': { typescript: { conditionNames: ['import', 'node', 'default'], mainFields: ['main'] } } },
+    settings: {
+      'import/resolver': {
+        typescript: { conditionNames: ['import', 'node', 'default'], mainFields: ['main'] },
+      },
+    },
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
