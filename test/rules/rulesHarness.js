@@ -9,7 +9,6 @@ import {
 import { getChorePath, getHouseholdPath, getUserPath } from '@twomugs/domain';
 import { setLogLevel } from 'firebase/firestore';
 
-import { encodeDocument } from '../../backend/src/shared/database.js';
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/addresses.js';
 import {
   ALEX,
@@ -19,6 +18,7 @@ import {
   HOUSEHOLD_ID,
   SAM,
 } from '../support/fixtures.js';
+import { writeDocumentsByPath } from '../support/householdDocuments.js';
 
 const CALLER_IDS = {
   owner: ALEX,
@@ -53,14 +53,9 @@ export async function createRulesHarness(name) {
   }
 
   function seedDocuments(documentsByPath) {
-    return environment.withSecurityRulesDisabled((context) => {
-      const database = context.firestore();
-      const batch = database.batch();
-      for (const [path, document] of Object.entries(documentsByPath)) {
-        batch.set(database.doc(path), encodeDocument(document));
-      }
-      return batch.commit();
-    });
+    return environment.withSecurityRulesDisabled((context) =>
+      writeDocumentsByPath(context.firestore(), documentsByPath),
+    );
   }
 
   /** Defines one test per kind of caller; only `allowedRoles` may succeed. */
