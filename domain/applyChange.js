@@ -63,11 +63,14 @@ function applyCompletion(chore, change, context) {
   const { occurrenceDate, throughDate, kind, onTime } = change.payload;
   if (chore.lastCompletionId === change.id || context.completion) return reportUnchanged(chore);
   if (chore.status !== 'active') return reportConflict(chore, INACTIVE_REASONS[chore.status]);
-  if (chore.nextDue !== occurrenceDate || (kind === 'skipped' && !isRepeating(chore))) {
+
+  // A catch-up still skips the rest of its range after the partner completed the first dates.
+  const lastOccurrence = throughDate ?? occurrenceDate;
+  const coversNextDue = occurrenceDate <= chore.nextDue && chore.nextDue <= lastOccurrence;
+  if (!coversNextDue || (kind === 'skipped' && !isRepeating(chore))) {
     return reportConflict(chore, 'rescheduled');
   }
 
-  const lastOccurrence = throughDate ?? occurrenceDate;
   const after = isRepeating(chore)
     ? { status: 'active', nextDue: nextOccurrence(chore, lastOccurrence) }
     : { status: 'done', nextDue: chore.nextDue };
@@ -76,7 +79,7 @@ function applyCompletion(chore, change, context) {
     choreId: chore.id,
     choreTitle: chore.title,
     householdId: chore.householdId,
-    occurrenceDate,
+    occurrenceDate: chore.nextDue,
     ...(throughDate && { throughDate }),
     completedBy: context.userId,
     completedAt: change.createdAt,
@@ -94,13 +97,19 @@ function applyCompletion(chore, change, context) {
   return { ...updateChore(chore, updates, change, context), createdCompletion };
 }
 
+/** Why a completion can no longer be undone, or null if it can. */
+export function findUndoConflict(chore, { id, after }) {
+  if (chore.lastCompletionId !== id) return 'superseded';
+  if (chore.status === after?.status && chore.nextDue === after.nextDue) return null;
+  return chore.status === 'paused' ? 'paused' : 'rescheduled';
+}
+
 function applyUndo(chore, change, context) {
   const { completion } = context;
   if (!completion) return reportUnchanged(chore);
-  if (chore.lastCompletionId !== completion.id) return reportConflict(chore, 'superseded');
-  if (chore.status !== completion.after?.status || chore.nextDue !== completion.after.nextDue) {
-    return reportConflict(chore, chore.status === 'paused' ? 'paused' : 'rescheduled');
-  }
+  const conflictReason = findUndoConflict(chore, completion);
+  if (conflictReason) return reportConflict(chore, conflictReason);
+
   const result = updateChore(chore, completion.before, change, context);
   return { ...result, deletedCompletionId: completion.id };
 }

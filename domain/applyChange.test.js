@@ -109,6 +109,14 @@ describe('skipping', () => {
     assert.deepEqual([kind, occurrenceDate, throughDate], ['skipped', '2027-01-04', '2027-01-11']);
     assert.equal(chore.nextDue, '2027-01-18');
   });
+
+  test('a catch-up starts after a date that was completed meanwhile', () => {
+    const history = createChoreHistory({ ...DAILY, startDate: '2027-01-04' });
+    const seenChore = history.chore;
+    history.complete();
+    const { occurrenceDate, throughDate } = history.catchUp(seenChore).createdCompletion;
+    assert.deepEqual([occurrenceDate, throughDate], ['2027-01-05', '2027-01-10']);
+  });
 });
 
 describe('undoing', () => {

@@ -2,10 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import * as fc from 'fast-check';
-import rrule from 'rrule';
 
 import { createRange } from '../test/support/fixtures.js';
-import { formatRruleText } from '../test/support/rruleText.js';
+import { formatRruleText, parseRruleText } from '../test/support/rruleText.js';
 import {
   countOccurrencesThrough,
   firstOccurrence,
@@ -58,7 +57,7 @@ function listActualDates(schedule, count) {
 
 function assertMatchesReferences(schedule, count) {
   const expectedDates = listReferenceDates(schedule, count);
-  const rule = rrule.rrulestr(`${formatRruleText(schedule, expectedDates[0])};COUNT=${count}`);
+  const rule = parseRruleText(`${formatRruleText(schedule, expectedDates[0])};COUNT=${count}`);
   const actualDates = listActualDates(schedule, count);
 
   assert.deepEqual(actualDates, expectedDates, JSON.stringify(schedule));

@@ -27,7 +27,8 @@ export function createChoreHistory(fieldOverrides, timeZone = BERLIN) {
       history.apply(domain.requestSkip(seenChore, now, timeZone)),
     edit: (updates, seenChore = history.chore) =>
       history.apply(domain.requestEdit(seenChore, { ...seenChore, ...updates }, now, timeZone)),
-    catchUp: () => history.apply(domain.requestCatchUp(history.chore, now, timeZone)),
+    catchUp: (seenChore = history.chore) =>
+      history.apply(domain.requestCatchUp(seenChore, now, timeZone)),
     pause: () => history.apply(domain.requestPause(history.chore)),
     resume: () => history.apply(domain.requestResume(history.chore, now, timeZone)),
     delete: () => history.apply(domain.requestDelete(history.chore)),

@@ -1,3 +1,8 @@
+import { createRequire } from 'node:module';
+
+// Node loads rrule's CommonJS build, which has no named exports.
+export const { rrulestr: parseRruleText } = createRequire(import.meta.url)('rrule');
+
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
 function formatDaySelector({ repeat, weekdays, monthDay }) {
