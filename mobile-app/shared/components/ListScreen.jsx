@@ -1,0 +1,27 @@
+import { FlashList } from '@shopify/flash-list';
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, SPACE } from '../theme/tokens.js';
+import BottomSpacer from './BottomSpacer.jsx';
+
+// Anchoring would scroll the list after a row that moves to a later section.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+const getItemKey = (item) => item.key;
+const getItemType = (item) => item.type;
+
+/** A recycling list of `{ key, type }` items; only the visible ones are rendered. */
+export default function ListScreen(props) {
+  const { width } = useWindowDimensions();
+  const paddingHorizontal = SPACE.md + Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
+  return (
+    <FlashList
+      {...props}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      contentContainerStyle={{ paddingHorizontal, paddingTop: SPACE.md }}
+      ListFooterComponent={BottomSpacer}
+    />
+  );
+}

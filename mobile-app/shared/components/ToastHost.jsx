@@ -1,0 +1,76 @@
+import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { Easing, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { useServices } from '../hooks/useServices.js';
+import { useAppearance } from '../theme/appearance.jsx';
+import { CENTERED_COLUMN, SHADOW, SPACE, TAB_BAR } from '../theme/tokens.js';
+import Surface from './Surface.jsx';
+import ToastRow from './ToastRow.jsx';
+
+function ToastEntries() {
+  const { toasts } = useServices();
+  const { colors } = useAppearance();
+  const entries = useSyncExternalStore(toasts.subscribe, toasts.getEntries);
+  const maxHeight = useWindowDimensions().height / 3;
+  const scrollViewRef = useRef(null);
+
+  return (
+    <View role="status" style={styles.region}>
+      {entries.length > 0 && (
+        <Surface
+          onLayout={({ nativeEvent }) => toasts.setHeight(nativeEvent.layout.height)}
+          style={[styles.toast, { maxHeight, borderColor: colors.outline }]}
+        >
+          <ScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+          >
+            {entries.map((entry) => (
+              <ToastRow key={entry.id} entry={entry} onDismiss={toasts.dismiss} />
+            ))}
+          </ScrollView>
+        </Surface>
+      )}
+    </View>
+  );
+}
+
+const TOAST_TYPE = 'entries';
+const TOAST_CONFIG = { [TOAST_TYPE]: () => <ToastEntries /> };
+
+/** Shows the toast queue's entries in one toast above the tab bar. */
+export default function ToastHost() {
+  const { toasts } = useServices();
+  const { durations } = useAppearance();
+  const insets = useSafeAreaInsets();
+  const isVisible = useSyncExternalStore(toasts.subscribe, () => toasts.getEntries().length > 0);
+
+  useEffect(() => {
+    if (isVisible) Toast.show({ type: TOAST_TYPE });
+    else Toast.hide();
+  }, [isVisible]);
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type={TOAST_TYPE}
+      position="bottom"
+      bottomOffset={insets.bottom + TAB_BAR.bottomMargin + TAB_BAR.height + SPACE.sm}
+      autoHide={false}
+      swipeable={false}
+      animationConfig={{
+        type: 'timing',
+        duration: durations.press,
+        easing: Easing.out(Easing.exp),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  region: { ...CENTERED_COLUMN, paddingHorizontal: SPACE.md, pointerEvents: 'box-none' },
+  toast: { paddingHorizontal: 0, paddingVertical: SPACE.xs, boxShadow: SHADOW.high },
+});
