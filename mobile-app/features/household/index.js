@@ -1,0 +1,13 @@
+export { default as CoupleAvatars } from './components/CoupleAvatars.jsx';
+export { default as DisplayNameField } from './components/DisplayNameField.jsx';
+export { default as HomeTimeNotice } from './components/HomeTimeNotice.jsx';
+export { default as HouseholdNameField } from './components/HouseholdNameField.jsx';
+export { default as InviteCode } from './components/InviteCode.jsx';
+export { default as JoinHouseholdSheet } from './components/JoinHouseholdSheet.jsx';
+export { default as MemberAvatar } from './components/MemberAvatar.jsx';
+export { useHouseholdClock } from './hooks/useHouseholdClock.js';
+export { useMemberLabels } from './hooks/useMemberLabels.js';
+export { selectMembers, selectPartner } from './memberSelectors.js';
+export { default as InviteScreen } from './screens/InviteScreen.jsx';
+export { default as PairingScreen } from './screens/PairingScreen.jsx';
+export { createHouseholdService } from './services/householdService.js';

@@ -1,0 +1,14 @@
+export { default as ChoreSyncLabel } from './components/ChoreSyncLabel.jsx';
+export { default as ListenerNotice } from './components/ListenerNotice.jsx';
+export { default as SyncBanners } from './components/SyncBanners.jsx';
+export { default as SyncLifecycle } from './components/SyncLifecycle.jsx';
+export { describeSyncNotice } from './describeSyncNotice.js';
+export { filterCompletions } from './engine/queries.js';
+export { getUserKeyPrefix } from './engine/storageKeys.js';
+export { useChore } from './hooks/useChore.js';
+export { useCompletions } from './hooks/useCompletions.js';
+export { useFinishedChores } from './hooks/useFinishedChores.js';
+export { useSyncEngine } from './hooks/useSyncEngine.js';
+export { createFirestoreGateway } from './services/firestoreGateway.js';
+export { createSyncService } from './services/syncService.js';
+export * from './syncSlice.js';
