@@ -55,6 +55,8 @@ export default defineConfig([
     },
     rules: {
       eqeqeq: 'error',
+      // Playwright reads a fixture's dependencies from its first parameter's pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/named': 'error',
@@ -63,7 +65,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['{backend,dev,test,bench}/**', '**/*.config.{js,cjs}', 'domain/**/*.test.js'],
+    files: ['{backend,dev,test,bench}/**', '**/*.{config.js,cjs}', 'domain/**/*.test.js'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -3,23 +3,21 @@ import { join } from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-import { DARK_COLORS, LIGHT_COLORS } from '../mobile-app/shared/theme/colors.js';
+import { DARK_COLORS, LIGHT_COLORS, LOGO_COLORS } from '../mobile-app/shared/theme/colors.js';
 import { MUG_SHAPE } from '../mobile-app/shared/theme/mugShape.js';
 import { getChromiumOptions } from './launcher/chromium.js';
 import { ROOT_DIRECTORY } from './launcher/environment.js';
 
-// The icon carries no text, so it can use the brighter amber.
-const ICON_COLORS = { ...LIGHT_COLORS, secondMember: DARK_COLORS.secondMember };
 const WHITE = { firstMember: '#FFFFFF', secondMember: '#FFFFFF' };
 
 // `scale` is the mark's share of the image. Android crops adaptive icons and splashes to a circle.
 const IMAGES = {
-  icon: { size: 1024, scale: 0.8, colors: ICON_COLORS, background: LIGHT_COLORS.brandTint },
-  'adaptive-icon': { size: 1024, scale: 0.54, colors: ICON_COLORS },
+  icon: { size: 1024, scale: 0.8, colors: LOGO_COLORS, background: LIGHT_COLORS.brandTint },
+  'adaptive-icon': { size: 1024, scale: 0.54, colors: LOGO_COLORS },
   'notification-icon': { size: 96, scale: 1, colors: WHITE },
-  splash: { size: 512, scale: 1, colors: ICON_COLORS },
+  splash: { size: 512, scale: 1, colors: LOGO_COLORS },
   'splash-dark': { size: 512, scale: 1, colors: DARK_COLORS },
-  favicon: { size: 64, scale: 1, colors: ICON_COLORS },
+  favicon: { size: 64, scale: 1, colors: LOGO_COLORS },
 };
 
 function drawMug(color, transform = '') {

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -14,7 +13,10 @@ import { connectAdminSdkToEmulators } from './launcher/environment.js';
 import { checkPortIsFree } from './launcher/preflight.js';
 import { runCommand } from './launcher/runCommand.js';
 
-const DATA_DIRECTORY = join(import.meta.dirname, '.data');
+const COMMAND_OPTIONS = {
+  lan: { type: 'boolean', default: false },
+  'data-directory': { type: 'string', default: join(import.meta.dirname, '.data') },
+};
 const MINUTE_MS = 60_000;
 
 // The Functions emulator never fires a schedule, so the same handlers run here on the minute.
@@ -45,7 +47,8 @@ function printInstructions(isLan) {
 async function runApp(isLan, signal) {
   connectAdminSdkToEmulators();
   const services = createDevServices();
-  if (!existsSync(DATA_DIRECTORY)) await seedDemoHousehold(services);
+  const { users } = await services.auth.listUsers(1);
+  if (users.length === 0) await seedDemoHousehold(services);
   await warmUpCallables(['createHousehold', 'joinHousehold']);
   startScheduler(createHandlers(services));
 
@@ -55,12 +58,12 @@ async function runApp(isLan, signal) {
 }
 
 try {
-  const isLan = parseArgs({ options: { lan: { type: 'boolean' } } }).values.lan;
+  const { lan: isLan, 'data-directory': dataDirectory } = parseArgs({
+    options: COMMAND_OPTIONS,
+  }).values;
   await checkPortIsFree(APP_PORT, 'Expo');
   console.log(`Starting the Firebase emulators (log: ${EMULATOR_LOG_FILE})…`);
-  await runWithEmulators({ isLan, dataDirectory: DATA_DIRECTORY }, (signal) =>
-    runApp(isLan, signal),
-  );
+  await runWithEmulators({ isLan, dataDirectory }, (signal) => runApp(isLan, signal));
 } catch (error) {
   if (error.name !== 'AbortError') {
     console.error(error.message);

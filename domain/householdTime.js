@@ -1,78 +1,56 @@
-// The only module that converts between instants and a household's wall clock. It takes just the
-// UTC offset from date-fns-tz, whose other conversions depend on the device's zone near a change.
-import { format } from 'date-fns-tz/format';
+// The only module that converts between instants and a household's wall clock. Within hours of a
+// clock change date-fns-tz depends on the device's zone, so it is asked only about adjacent days.
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { fromDayNumber, toDayNumber } from './calendarDate.js';
+import { resolveZoneName } from './timeZoneNames.js';
 
-// A phone's zone database may know only one spelling of a renamed zone.
-const RENAMED_ZONES = [
-  ['Africa/Asmara', 'Africa/Asmera'],
-  ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
-  ['America/Indiana/Indianapolis', 'America/Indianapolis'],
-  ['America/Kentucky/Louisville', 'America/Louisville'],
-  ['America/Nuuk', 'America/Godthab'],
-  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
-  ['Asia/Kathmandu', 'Asia/Katmandu'],
-  ['Asia/Kolkata', 'Asia/Calcutta'],
-  ['Asia/Yangon', 'Asia/Rangoon'],
-  ['Atlantic/Faroe', 'Atlantic/Faeroe'],
-  ['Europe/Kyiv', 'Europe/Kiev'],
-  ['UTC', 'Etc/UTC', 'GMT'],
-];
-const MAX_CACHED_OFFSETS = 4096;
+const MAX_CACHE_SIZE = 4096;
+const WALL_CLOCK_FIELDS = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  hour12: false,
+};
 
-const supportedZoneNames = new Map();
-const cachedOffsets = new Map();
-
-function isKnownToIntl(timeZone) {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
+// Intl calls are slow on Android, and a list asks for the same few values once per chore.
+function memoize(computeValue) {
+  const cache = new Map();
+  return (...parameters) => {
+    const key = parameters.join();
+    if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+    if (!cache.has(key)) cache.set(key, computeValue(...parameters));
+    return cache.get(key);
+  };
 }
 
-function findSupportedZoneName(timeZone) {
-  // Intl reads an undefined zone as the device's, and some engines accept a bare offset.
-  if (typeof timeZone !== 'string' || !/^[A-Za-z]/.test(timeZone)) return undefined;
-  if (!supportedZoneNames.has(timeZone)) {
-    const spellings = RENAMED_ZONES.find((names) => names.includes(timeZone)) ?? [timeZone];
-    const supportedName = spellings.find(isKnownToIntl);
-    if (supportedName) supportedZoneNames.set(timeZone, supportedName);
-  }
-  return supportedZoneNames.get(timeZone);
-}
+const getOffsetAtWallClock = memoize((wallClockMs, timeZone) =>
+  getTimezoneOffset(resolveZoneName(timeZone), new Date(wallClockMs)),
+);
+
+const getWallClockFormat = memoize(
+  (timeZone) =>
+    new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FIELDS, timeZone: resolveZoneName(timeZone) }),
+);
+
+const readWallClock = memoize((timestamp, timeZone) => {
+  const parts = getWallClockFormat(timeZone).formatToParts(timestamp);
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map(({ type, value }) => [type, Number(value)]),
+  );
+  // Some engines write midnight as 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
+});
+
+/** The wall clock at an instant, to the minute, as if it were a UTC timestamp. */
+const toWallClockMs = (instant, timeZone) => readWallClock(Number(instant), timeZone);
 
 function parseClockTime(time) {
   const [hours, minutes] = time.split(':').map(Number);
   return hours * millisecondsInHour + minutes * millisecondsInMinute;
-}
-
-function computeUtcOffset(timestamp, timeZone) {
-  const supportedName = findSupportedZoneName(timeZone);
-  if (!supportedName) throw new RangeError(`timeZone must be an IANA name, got ${timeZone}`);
-  const offset = format(new Date(timestamp), 'xxx', { timeZone: supportedName });
-  return (offset.startsWith('-') ? -1 : 1) * parseClockTime(offset.slice(1));
-}
-
-// Intl calls are slow on Android, and a list asks for the same few offsets once per chore.
-function getUtcOffset(timestamp, timeZone) {
-  const cacheKey = `${timeZone} ${Math.floor(timestamp / millisecondsInMinute)}`;
-  if (!cachedOffsets.has(cacheKey)) {
-    if (cachedOffsets.size >= MAX_CACHED_OFFSETS) cachedOffsets.clear();
-    cachedOffsets.set(cacheKey, computeUtcOffset(timestamp, timeZone));
-  }
-  return cachedOffsets.get(cacheKey);
-}
-
-function toWallClockMs(instant, timeZone) {
-  return Number(instant) + getUtcOffset(Number(instant), timeZone);
-}
-
-export function isTimeZone(value) {
-  return findSupportedZoneName(value) !== undefined;
 }
 
 export function isClockTime(value) {
@@ -100,8 +78,10 @@ export function hasSameUtcOffset(instant, firstZone, secondZone) {
 export function toTimestamp(date, time, timeZone) {
   const midnightMs = toDayNumber(date) * millisecondsInDay;
   const wallClockMs = midnightMs + parseClockTime(time);
-  const withOldOffset = wallClockMs - getUtcOffset(midnightMs - millisecondsInDay, timeZone);
-  const withNewOffset = wallClockMs - getUtcOffset(midnightMs + 2 * millisecondsInDay, timeZone);
+  const withOldOffset =
+    wallClockMs - getOffsetAtWallClock(midnightMs - millisecondsInDay, timeZone);
+  const withNewOffset =
+    wallClockMs - getOffsetAtWallClock(midnightMs + 2 * millisecondsInDay, timeZone);
   if (withOldOffset === withNewOffset) return withOldOffset;
 
   const exactMatch = [withOldOffset, withNewOffset].find(

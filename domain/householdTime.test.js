@@ -3,7 +3,8 @@ import { before, describe, test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { getZonedDate, isTimeZone } from './householdTime.js';
+import { getZonedDate } from './householdTime.js';
+import { isTimeZone } from './timeZoneNames.js';
 
 const DEVICE_ZONES = [
   'UTC',

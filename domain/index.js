@@ -13,5 +13,6 @@ export * from './recurrence.js';
 export * from './reminderTimes.js';
 export * from './scheduling.js';
 export * from './text.js';
+export * from './timeZoneNames.js';
 export * from './titleOrder.js';
 export * from './validation.js';

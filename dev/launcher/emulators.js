@@ -9,6 +9,7 @@ import { ROOT_DIRECTORY, TOOL_ENVIRONMENT } from './environment.js';
 import { checkJava, checkPortIsFree } from './preflight.js';
 
 export const EMULATOR_LOG_FILE = 'emulators.log';
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 const LOOPBACK_CONFIG_FILE = join(ROOT_DIRECTORY, 'firebase.dev.json');
 const LAN_CONFIG_FILE = join(ROOT_DIRECTORY, 'firebase.lan.json');
 
@@ -54,8 +55,8 @@ export async function runWithEmulators(options, runTask) {
 
   const controller = new AbortController();
   const exited = once(cli, 'exit').finally(() => controller.abort());
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
-    process.on(signal, () => controller.abort());
+  const abortTask = () => controller.abort();
+  STOP_SIGNALS.forEach((signal) => process.on(signal, abortTask));
 
   const ready = new Promise((resolve) => {
     createInterface(cli.stdout).on('line', (line) => {
@@ -70,6 +71,7 @@ export async function runWithEmulators(options, runTask) {
   } finally {
     cli.kill('SIGINT');
     await exited;
+    STOP_SIGNALS.forEach((signal) => process.off(signal, abortTask));
   }
 }
 

@@ -24,7 +24,7 @@ for (const [description, overrides, expectedTokens] of [
 ]) {
   test(`Alex's completion for ${description} notifies [${expectedTokens}]`, async (context) => {
     const { backend, completion } = await startWithCompletion(context, overrides);
-    await backend.handlers.handleCompletionCreate(completion);
+    await backend.handlers.handleCompletionCreate(completion, completion.completedAt);
     assert.deepEqual(
       backend.sentMessages.map(({ token }) => token),
       expectedTokens,
@@ -34,8 +34,8 @@ for (const [description, overrides, expectedTokens] of [
 
 test('a redelivered event sends one notice', async (context) => {
   const { backend, completion } = await startWithCompletion(context);
-  await backend.handlers.handleCompletionCreate(completion);
-  await backend.handlers.handleCompletionCreate(completion);
+  await backend.handlers.handleCompletionCreate(completion, completion.completedAt);
+  await backend.handlers.handleCompletionCreate(completion, completion.completedAt);
 
   assert.deepEqual(
     backend.sentMessages.map(({ body }) => body),
@@ -48,7 +48,7 @@ test('an undo within its window cancels the notice', async (context) => {
   const reference = backend.firestore.doc(getCompletionPath(backend.householdId, completion.id));
   const sleep = context.mock.method(backend.services.clock, 'sleep', () => reference.delete());
 
-  await backend.handlers.handleCompletionCreate(completion);
+  await backend.handlers.handleCompletionCreate(completion, completion.completedAt);
 
   assert.ok(sleep.mock.calls[0].arguments[0] >= UNDO_WINDOW_MS);
   assert.deepEqual(backend.sentMessages, []);

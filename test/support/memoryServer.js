@@ -13,6 +13,7 @@ export function createMemoryServer(initialDocumentsByPath, { detectsConflicts = 
   const documents = new Map(Object.entries(initialDocumentsByPath));
   const listeners = new Set();
   const rejectedPaths = new Set();
+  const unreadablePaths = new Set();
 
   const getDocument = (path) => documents.get(path) ?? null;
 
@@ -45,10 +46,11 @@ export function createMemoryServer(initialDocumentsByPath, { detectsConflicts = 
   function addListener(path, readResult, onResult, onError) {
     const listener = {
       path,
-      onError,
       async notify() {
         const result = await readResult();
-        if (listeners.has(listener)) onResult(result, { fromCache: false });
+        if (!listeners.has(listener)) return;
+        if (unreadablePaths.has(path)) onError(createFirestoreError('permission-denied'));
+        else onResult(result, { fromCache: false });
       },
     };
     listeners.add(listener);
@@ -84,12 +86,5 @@ export function createMemoryServer(initialDocumentsByPath, { detectsConflicts = 
     },
   };
 
-  function failListeners(path) {
-    for (const listener of [...listeners].filter((candidate) => candidate.path === path)) {
-      listeners.delete(listener);
-      listener.onError(createFirestoreError('permission-denied'));
-    }
-  }
-
-  return { gateway, getDocument, runQuery, rejectedPaths, failListeners };
+  return { gateway, getDocument, runQuery, rejectedPaths, unreadablePaths };
 }

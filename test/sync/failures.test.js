@@ -84,9 +84,12 @@ test('unreadable outbox items are counted, and the rest are sent', async () => {
 
 test('a failed listener is reported until it is restarted', async () => {
   const { alex, sam, server, waitForSync } = await startCouple();
-  server.failListeners(getChoresPath(HOUSEHOLD_ID));
+  server.unreadablePaths.add(getChoresPath(HOUSEHOLD_ID));
+  await alex.restart();
+  await waitForSync();
   assert.equal(alex.getView().hasListenerError, true);
 
+  server.unreadablePaths.clear();
   alex.engine.retryListeners();
   sam.submit(requestComplete);
   await waitForSync();

@@ -33,7 +33,7 @@ function defineWriteTrigger(document, handleWrite) {
 
 function defineCreateTrigger(document, handleCreate) {
   return onDocumentCreated({ ...TRIGGER_OPTIONS, document }, (event) =>
-    handleCreate(decodeSnapshot(event.data)),
+    handleCreate(decodeSnapshot(event.data), event.data.createTime.toMillis()),
   );
 }
 

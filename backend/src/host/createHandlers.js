@@ -48,7 +48,8 @@ export function createHandlers(services) {
       await household.updateChoreLimitFlag(services, event);
     },
 
-    handleCompletionCreate: (completion) => reminders.announceCompletion(services, completion),
+    handleCompletionCreate: (completion, eventTime) =>
+      reminders.announceCompletion(services, { completion, eventTime }),
 
     sendDueMessages: () => reminders.sendDueMessages(services),
 

@@ -61,3 +61,9 @@ export const DARK_COLORS = {
   scrim: 'rgba(0, 0, 0, 0.7)',
   glass: 'rgba(26, 26, 46, 0.9)',
 };
+
+// The logo carries no text, so it can use the brighter amber on a light ground.
+export const LOGO_COLORS = {
+  firstMember: LIGHT_COLORS.firstMember,
+  secondMember: DARK_COLORS.secondMember,
+};

@@ -112,6 +112,18 @@ export class Phone {
     await this.press('Save');
   }
 
+  async deleteChore(title) {
+    await this.openRow(title);
+    await this.press('Delete');
+    await this.press('Delete chore');
+  }
+
+  async submitAccountDeletion(password) {
+    await this.press('Delete my account and data');
+    await this.getField('Password').fill(password);
+    await this.press('Delete for good');
+  }
+
   /** The names of Today's headings and rows, top to bottom. */
   readAgenda() {
     const entries = this.page.locator('h2, h3, [role=checkbox]').filter({ visible: true });
@@ -133,6 +145,16 @@ export class Phone {
     await this.page.clock.fastForward(parseZonedTime(text, timeZone) - now);
   }
 
+  async pauseClock() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 10_000);
+  }
+
+  async restartOffline() {
+    await this.goOffline();
+    await this.page.reload();
+    await this.waitForToday();
+  }
+
   async goOffline() {
     // An installed app has its code without a network, so the page's own files stay available.
     await this.page.route(`${this.url}/**`, async (route) => {
@@ -142,6 +164,8 @@ export class Phone {
         body: Buffer.from(await response.arrayBuffer()),
       });
     });
+    // Chromium does not count a fulfilled page as local, so it needs this to reach the emulators.
+    await this.page.context().grantPermissions(['local-network-access'], { origin: this.url });
     await this.page.context().setOffline(true);
   }
 

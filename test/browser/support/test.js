@@ -3,7 +3,8 @@ import { test as baseTest, expect } from '@playwright/test';
 import { PROJECT_ID } from '../../../dev/addresses.js';
 import { connectToProject } from '../../support/emulatorProject.js';
 import { seedHousehold } from '../../support/seedHousehold.js';
-import { EMULATOR_BUILD, serveDirectory } from '../../support/staticServer.js';
+import { serveDirectory } from '../../support/staticServer.js';
+import { EMULATOR_BUILD } from '../../support/webBuilds.js';
 import { Phone } from './Phone.js';
 
 // What Chromium and the Firestore SDK log about a failed or rejected request.

@@ -80,9 +80,10 @@ export async function sendDueMessages(services) {
 }
 
 /** Tells the partner about a completion once it can no longer be undone from the toast. */
-export async function announceCompletion(services, completion) {
+export async function announceCompletion(services, { completion, eventTime }) {
   if (completion.kind !== 'done' || completion.isMoved || !checkPushSender(services)) return;
-  await services.clock.sleep(UNDO_WINDOW_MS + UNDO_TRANSIT_MS);
+  const undoDeadline = eventTime + UNDO_WINDOW_MS + UNDO_TRANSIT_MS;
+  await services.clock.sleep(Math.max(0, undoDeadline - services.clock.now()));
 
   // The record lets the scheduled run retry a failed send.
   const { id: completionId, householdId, completedBy: userId } = completion;

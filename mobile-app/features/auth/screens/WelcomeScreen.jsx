@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../shared/components/AppText.jsx';
 import MugsMark from '../../../shared/components/MugsMark.jsx';
 import ScrollScreen from '../../../shared/components/ScrollScreen.jsx';
-import { LIGHT_COLORS } from '../../../shared/theme/colors.js';
+import { LIGHT_COLORS, LOGO_COLORS } from '../../../shared/theme/colors.js';
 import { RADIUS, SPACE } from '../../../shared/theme/tokens.js';
 import SignInCard from '../components/SignInCard.jsx';
 
@@ -24,7 +24,7 @@ export default function WelcomeScreen() {
       <ScrollScreen contentStyle={styles.content}>
         <View style={styles.brand}>
           <View style={styles.disc}>
-            <MugsMark size={68} colors={LIGHT_COLORS} />
+            <MugsMark size={68} colors={LOGO_COLORS} />
           </View>
           <AppText variant="display" color="onGradient" headingLevel={1}>
             {t('common.appName')}

@@ -30,7 +30,7 @@ export function createServerReplica(options) {
     return createChoreReplica({
       clock,
       onChange,
-      isListening: () => isRunning && !listeners.isWaiting() && !listeners.hasFailure(),
+      isListening: () => isRunning && listeners.isCurrent(),
       readChore: (choreId) =>
         gateway.runTransaction((transaction) =>
           transaction.get(getChorePath(getHouseholdId(), choreId)),
@@ -105,6 +105,7 @@ export function createServerReplica(options) {
 
   return {
     updateListeners,
+    restartListeners: listeners.restart,
     isWaiting: listeners.isWaiting,
     hasListenerError: listeners.hasFailure,
     getSummary: () => summary,
@@ -128,11 +129,6 @@ export function createServerReplica(options) {
     stop() {
       isRunning = false;
       choreReplica.stop();
-      updateListeners();
-    },
-
-    restartListeners() {
-      listeners.setTargets([]);
       updateListeners();
     },
 

@@ -29,7 +29,7 @@ function ActionHint({ icon, tone, label, style }) {
 }
 
 /** Swiping right completes; swiping left skips, if `onSkip` is given. */
-export default function SwipeActions({ onComplete, onSkip, children }) {
+export default function SwipeActions({ onComplete, onSkip, renderRow }) {
   const { t } = useTranslation();
   const returnDuration = useAppearance().durations.rowExit;
   const [isSwiping, setIsSwiping] = useState(false);
@@ -70,7 +70,7 @@ export default function SwipeActions({ onComplete, onSkip, children }) {
         </View>
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={offsetStyle}>{children}</Animated.View>
+        <Animated.View style={offsetStyle}>{renderRow(isSwiping)}</Animated.View>
       </GestureDetector>
     </View>
   );

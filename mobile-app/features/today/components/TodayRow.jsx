@@ -53,45 +53,49 @@ function TodayRow({ chore, lateness, isExiting, onComplete, onSkip, onOpen }) {
     transitionDelay: isExiting ? DOUBLE_TAP_WINDOW_MS - durations.rowExit : 0,
   };
 
+  // A mouse drag ends in a click, which must not open the chore.
+  const renderCard = (isSwiping) => (
+    <Surface variant="row" style={styles.row}>
+      <CompletionRing
+        label={chore.title}
+        isChecked={isExiting}
+        isOverdue={Boolean(lateness)}
+        onPress={actions.complete}
+      />
+      <Touchable
+        label={spokenFacts.filter(Boolean).join(', ')}
+        accessibilityActions={Object.keys(actions).map((name) => ({
+          name,
+          label: t(`chores.${name}`),
+        }))}
+        onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
+        disabled={isSwiping}
+        onPress={() => onOpen(chore)}
+        style={styles.body}
+      >
+        <View style={styles.text}>
+          <AppText
+            variant="bodyStrong"
+            color={isExiting ? 'textFaint' : 'text'}
+            style={isExiting && styles.struck}
+          >
+            {chore.title}
+          </AppText>
+          <View style={styles.facts}>
+            {lateness && <IconLabel icon={CircleAlert} color="danger" text={lateness} />}
+            {time && <IconLabel icon={Clock} text={time} />}
+            {frequency && <IconLabel icon={Repeat} text={frequency} />}
+            <ChoreSyncLabel status={isExiting ? null : syncStatus} />
+          </View>
+        </View>
+        <MemberAvatar userId={chore.assignee} />
+      </Touchable>
+    </Surface>
+  );
+
   return (
     <Animated.View style={[styles.slot, exitStyle]}>
-      <SwipeActions onComplete={actions.complete} onSkip={actions.skip}>
-        <Surface variant="row" style={styles.row}>
-          <CompletionRing
-            label={chore.title}
-            isChecked={isExiting}
-            isOverdue={Boolean(lateness)}
-            onPress={actions.complete}
-          />
-          <Touchable
-            label={spokenFacts.filter(Boolean).join(', ')}
-            accessibilityActions={Object.keys(actions).map((name) => ({
-              name,
-              label: t(`chores.${name}`),
-            }))}
-            onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
-            onPress={() => onOpen(chore)}
-            style={styles.body}
-          >
-            <View style={styles.text}>
-              <AppText
-                variant="bodyStrong"
-                color={isExiting ? 'textFaint' : 'text'}
-                style={isExiting && styles.struck}
-              >
-                {chore.title}
-              </AppText>
-              <View style={styles.facts}>
-                {lateness && <IconLabel icon={CircleAlert} color="danger" text={lateness} />}
-                {time && <IconLabel icon={Clock} text={time} />}
-                {frequency && <IconLabel icon={Repeat} text={frequency} />}
-                <ChoreSyncLabel status={isExiting ? null : syncStatus} />
-              </View>
-            </View>
-            <MemberAvatar userId={chore.assignee} />
-          </Touchable>
-        </Surface>
-      </SwipeActions>
+      <SwipeActions onComplete={actions.complete} onSkip={actions.skip} renderRow={renderCard} />
     </Animated.View>
   );
 }

@@ -1,0 +1,1 @@
+module.exports = require('@twomugs/mobile-app/createMetroConfig.cjs')(__dirname);

@@ -1,0 +1,52 @@
+// Runs every suite, or those named: `npm test -- unit browser`.
+import { readdirSync } from 'node:fs';
+
+import { runWithEmulators } from '../dev/launcher/emulators.js';
+import { runCommand } from '../dev/launcher/runCommand.js';
+import { selectByArguments } from './support/selectByArguments.js';
+import { CONFIGURED_RELEASE_BUILD, EMULATOR_BUILD, exportWebBuild } from './support/webBuilds.js';
+
+function runNodeTests(directories, signal) {
+  const testFiles = directories.flatMap((directory) =>
+    readdirSync(directory)
+      .filter((name) => name.endsWith('.test.js'))
+      .map((name) => `${directory}/${name}`),
+  );
+  return runCommand(
+    ['node', '--test', '--test-reporter=spec', '--test-concurrency=2', ...testFiles],
+    { signal },
+  );
+}
+
+const SUITES = {
+  unit: () => runNodeTests(['domain', 'test/sync', 'test/source']),
+  native: () => runCommand(['jest', '--config=mobile-app/jest.config.cjs']),
+  backend: () =>
+    runWithEmulators({}, (signal) => runNodeTests(['test/rules', 'test/backend'], signal)),
+
+  async browser() {
+    await exportWebBuild(EMULATOR_BUILD);
+    await runWithEmulators({}, (signal) =>
+      runCommand(['playwright', 'test', 'test/browser'], { signal }),
+    );
+  },
+
+  async release() {
+    await runCommand(['npm', 'run', 'build']);
+    await exportWebBuild(CONFIGURED_RELEASE_BUILD);
+    await runCommand(['playwright', 'test', 'test/release']);
+  },
+
+  launcher: () => runNodeTests(['test/launcher']),
+};
+
+try {
+  for (const [name, runSuite] of selectByArguments(SUITES)) {
+    console.time(`Suite ${name} passed in`);
+    await runSuite();
+    console.timeEnd(`Suite ${name} passed in`);
+  }
+} catch (error) {
+  console.error(error.message);
+  process.exit(1);
+}
