@@ -67,7 +67,7 @@ export async function runWithEmulators(options, runTask) {
   if (cli.exitCode !== null) throw new Error(`The emulators exited; see ${EMULATOR_LOG_FILE}.`);
 
   try {
-    await runTask(controller.signal);
+    return await runTask(controller.signal);
   } finally {
     cli.kill('SIGINT');
     await exited;
@@ -75,12 +75,12 @@ export async function runWithEmulators(options, runTask) {
   }
 }
 
-/** Runs `writeData` without firing Firestore triggers, as a restore from backup would. */
-export async function runWithoutTriggers(writeData) {
+/** Runs `runTask` without firing Firestore triggers, as a restore from backup would. */
+export async function runWithoutTriggers(runTask) {
   const hubUrl = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.hub}/functions`;
   await fetch(`${hubUrl}/disableBackgroundTriggers`, { method: 'PUT' });
   try {
-    await writeData();
+    return await runTask();
   } finally {
     await fetch(`${hubUrl}/enableBackgroundTriggers`, { method: 'PUT' });
   }
