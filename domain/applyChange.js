@@ -61,7 +61,7 @@ function applyStatus(chore, change, context) {
 
 function applyCompletion(chore, change, context) {
   const { occurrenceDate, throughDate, kind, onTime } = change.payload;
-  if (chore.lastCompletionId === change.id || context.completion) return reportUnchanged(chore);
+  if (chore.lastCompletionId === change.id) return reportUnchanged(chore);
   if (chore.status !== 'active') return reportConflict(chore, INACTIVE_REASONS[chore.status]);
 
   // A catch-up still skips the rest of its range after the partner completed the first dates.
@@ -140,6 +140,7 @@ const EXISTING_CHORE_HANDLERS = {
 export function applyChange(chore, change, context) {
   if (change.op === 'create') return applyCreate(chore, change, context);
   if (change.op === 'delete') return applyDelete(chore);
+  if (change.op === 'complete' && context.completion) return reportUnchanged(chore);
   if (!chore) return reportConflict(null, 'deleted');
   return EXISTING_CHORE_HANDLERS[getChangeAction(change)](chore, change, context);
 }

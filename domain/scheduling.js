@@ -27,7 +27,8 @@ export function scheduleEditedChore(chore, { fields, isStartDateEdited, today })
 
   if (isStartDateEdited && fields.startDate !== chore.startDate) {
     const nextDue = isRepeating(fields) ? firstOccurrence(fields, today) : fields.startDate;
-    return { status, nextDue, lastOccurrence: null };
+    const reopensDate = chore.lastOccurrence && nextDue <= chore.lastOccurrence;
+    return { status, nextDue, ...(reopensDate && { lastOccurrence: null }) };
   }
   if (chore.status === 'done' && !isRepeating(fields)) return {};
   return { status, nextDue: findOpenOccurrence(fields, today, chore.lastOccurrence) };

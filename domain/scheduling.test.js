@@ -56,6 +56,14 @@ describe('editing', () => {
     assert.equal(history.edit({ notes: 'Glass' }, seenChore).chore.nextDue, '2027-01-12');
   });
 
+  test('a stale copy does not reopen a date completed before a later first due date', () => {
+    const history = createChoreHistory(DAILY);
+    const seenChore = history.chore;
+    history.complete();
+    history.edit({ startDate: '2027-01-15' });
+    assert.equal(history.edit({ notes: 'Glass' }, seenChore).chore.nextDue, '2027-01-12');
+  });
+
   test('a stale copy does not reopen a one-off finished since', () => {
     const history = createChoreHistory();
     const seenChore = history.chore;

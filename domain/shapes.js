@@ -30,7 +30,7 @@
  * @property {Timestamp} createdAt
  * @property {Record<string, string>} [memberNames] Display names by user id.
  * @property {boolean} [isOverChoreLimit] Set by the server; the rules then refuse new active chores.
- * @property {CalendarDate} [lastOverdueOn] Last day with an overdue chore that left no completion.
+ * @property {CalendarDate} [lastOverdueOn] The last day on which a chore stopped being overdue.
  */
 
 /**

@@ -1,7 +1,9 @@
-// A phone's zone database may know only one spelling of a renamed zone.
-const RENAMED_ZONES = [
+// A phone's zone database may lack a new name. Each group has the same current clock rules.
+const EQUIVALENT_ZONES = [
   ['Africa/Asmara', 'Africa/Asmera'],
   ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'America/Punta_Arenas'],
   ['America/Indiana/Indianapolis', 'America/Indianapolis'],
   ['America/Kentucky/Louisville', 'America/Louisville'],
   ['America/Nuuk', 'America/Godthab'],
@@ -29,8 +31,8 @@ function findSupportedZoneName(timeZone) {
   // Intl reads an undefined zone as the device's, and some engines accept a bare offset.
   if (typeof timeZone !== 'string' || !/^[A-Za-z]/.test(timeZone)) return undefined;
   if (!supportedZoneNames.has(timeZone)) {
-    const spellings = RENAMED_ZONES.find((names) => names.includes(timeZone)) ?? [timeZone];
-    const supportedName = spellings.find(isKnownToIntl);
+    const equivalents = EQUIVALENT_ZONES.find((names) => names.includes(timeZone)) ?? [];
+    const supportedName = [timeZone, ...equivalents].find(isKnownToIntl);
     if (supportedName) supportedZoneNames.set(timeZone, supportedName);
   }
   return supportedZoneNames.get(timeZone);

@@ -8,7 +8,6 @@ export default function extendConfig({ config }) {
 
   return {
     ...config,
-    ios: { ...config.ios, usesAppleSignIn: process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true' },
     android: {
       ...config.android,
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,

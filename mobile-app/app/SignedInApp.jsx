@@ -1,3 +1,4 @@
+import { isTimeZone } from '@twomugs/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,12 +10,14 @@ import { AccountLinks, selectIsDeletingAccount } from '../features/settings/inde
 import {
   selectHasLoadedUser,
   selectHousehold,
+  selectTimeZone,
   selectUser,
   SyncBanners,
   SyncLifecycle,
 } from '../features/sync/index.js';
 import BusyScreen from './BusyScreen.jsx';
 import HouseholdNavigator from './HouseholdNavigator.jsx';
+import UnknownZoneScreen from './UnknownZoneScreen.jsx';
 
 const SAFE_EDGES = ['top', 'left', 'right'];
 
@@ -26,12 +29,14 @@ function CurrentScreen() {
   const isDeletingAccount = useSelector(selectIsDeletingAccount);
   const needsPairing = useSelector(selectNeedsPairing);
   const householdId = useSelector(selectLoadedHouseholdId);
+  const timeZone = useSelector(selectTimeZone);
   const [isInviteExpected, setIsInviteExpected] = useState(false);
 
   if (isDeletingAccount) return <BusyScreen message={t('settings.deleting')} />;
   if (needsPairing)
     return <PairingScreen onInviteExpected={setIsInviteExpected} footer={<AccountLinks />} />;
   if (!householdId) return <BusyScreen message={t('common.loading')} />;
+  if (!isTimeZone(timeZone)) return <UnknownZoneScreen timeZone={timeZone} />;
   if (isInviteExpected) return <InviteScreen onContinue={() => setIsInviteExpected(false)} />;
   return <HouseholdNavigator key={householdId} />;
 }

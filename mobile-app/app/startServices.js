@@ -1,4 +1,4 @@
-import { selectUserId, setAccount } from '../features/auth/index.js';
+import { selectIsAuthResolved, selectUserId, setAccount } from '../features/auth/index.js';
 import { createHouseholdService, selectPartner } from '../features/household/index.js';
 import { createRemindersService } from '../features/reminders/index.js';
 import { createSyncService, describeSyncNotice, setSyncView } from '../features/sync/index.js';
@@ -23,10 +23,20 @@ export function startServices({ gateway, callBackend, ...services }, store) {
     },
   });
 
+  const reminders = createRemindersService({ push, storage, callBackend });
+
+  // After an offline sign-out this fails, and is tried again on reconnecting and at each start.
+  function invalidateFormerToken() {
+    if (!selectIsAuthResolved(store.getState())) return;
+    reminders.invalidateFormerToken(selectUserId(store.getState())).catch(() => {});
+  }
+
+  connectivity.subscribe(invalidateFormerToken);
   auth.watchAccount((account) => {
     const userId = account?.id ?? null;
     if (userId !== selectUserId(store.getState())) toasts.clear();
     store.dispatch(setAccount(account));
+    invalidateFormerToken();
     return sync.switchUser(userId);
   });
 
@@ -35,6 +45,6 @@ export function startServices({ gateway, callBackend, ...services }, store) {
     toasts,
     sync,
     household: createHouseholdService(callBackend),
-    reminders: createRemindersService(push, callBackend),
+    reminders,
   };
 }

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { writeChores } from '../../dev/writeDocuments.js';
-import { buildChore, createRange, parseZonedTime, SAM } from '../support/fixtures.js';
+import {
+  buildChore,
+  buildCompletion,
+  createRange,
+  parseZonedTime,
+  SAM,
+} from '../support/fixtures.js';
 import { startPairedBackend, startSoloBackend } from './backendHarness.js';
 
 test('a new display name is copied to the household', async (context) => {
@@ -48,4 +54,12 @@ describe('lastOverdueOn, for a chore due on 11 January and written on 13 January
       assert.equal((await backend.readHousehold()).lastOverdueOn, expectedDate);
     });
   }
+});
+
+test('a late completion sets lastOverdueOn', async (context) => {
+  const { handlers, householdId, readHousehold } = await startSoloBackend(context);
+  const completion = buildCompletion({ householdId, onTime: false });
+  await handlers.handleCompletionCreate(completion, completion.completedAt);
+
+  assert.equal((await readHousehold()).lastOverdueOn, '2027-01-11');
 });

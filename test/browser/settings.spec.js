@@ -140,6 +140,20 @@ test('a deleted account\'s chore reads "Former partner" and can be edited', asyn
   await expect.poll(readChores).toMatchObject([{ title: 'Recycling' }]);
 });
 
+test('a deletion whose reply is lost still succeeds and wipes the phone', async ({
+  startHousehold,
+}) => {
+  const { alex, logins } = await startHousehold({ chores: [{}] });
+  await alex.page.route('**/deleteAccount', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await submitDeletion(alex, logins.alex.password);
+
+  await expect(alex.getText('Your account and data have been deleted')).toBeVisible();
+  expect(await alex.readStorage()).toBe('{}');
+});
+
 test('a wrong password deletes nothing', async ({ project, startHousehold }) => {
   const { alex, logins, household } = await startHousehold();
   await submitDeletion(alex, 'wrong-password');

@@ -29,7 +29,7 @@ jest.mock('expo-haptics', () => ({
 
 jest.mock('expo-localization', () => ({
   useLocales: () => [{ languageTag: 'en-GB' }],
-  useCalendars: () => [{ uses24hourClock: true, timeZone: 'Europe/Berlin' }],
+  getCalendars: () => [{ uses24hourClock: true, timeZone: 'Europe/Berlin' }],
 }));
 
 let consoleError;

@@ -151,3 +151,13 @@ for (const [action, createRequest, repeat] of [
     assert.deepEqual([alex.notices, sam.notices], [[], [{ type: 'partnerActivity', activities }]]);
   });
 }
+
+test("a finished chore leaves the partner's view when it is deleted", async () => {
+  const { alex, sam, waitForSync } = await startCouple([{ repeat: 'none' }]);
+  sam.submit(requestComplete);
+  await waitForSync();
+  sam.submit(requestDelete);
+  await waitForSync();
+
+  assert.equal(alex.getChore(), null);
+});

@@ -60,12 +60,21 @@ describe('a rejected change', () => {
 
 test('with storage full, a change is reported and still sent', async () => {
   const { alex, waitForSync, listCompletions } = await startCouple();
-  alex.isStorageFull = true;
+  alex.failingStorageOperation = 'set';
   alex.submit(requestComplete);
   await waitForSync();
 
   assert.deepEqual(alex.notices[0], { type: 'storageFailed' });
   assert.equal(listCompletions().length, 1);
+});
+
+test('a sent change that storage cannot remove is not sent again', async () => {
+  const { alex, sam, waitForSync } = await startCouple();
+  alex.failingStorageOperation = 'remove';
+  alex.submit(createEditRequest({ notes: 'Glass' }));
+  await waitForSync();
+
+  assert.equal(sam.getChore().revision, 2);
 });
 
 test('unreadable outbox items are counted, and the rest are sent', async () => {

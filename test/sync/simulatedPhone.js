@@ -19,7 +19,7 @@ export function createSimulatedPhone({ userId, gateway, clock }) {
 
     hasNetwork: true,
     isReachable: true,
-    isStorageFull: false,
+    failingStorageOperation: null,
     lostReplyCount: 0,
     getLatencyMs: () => 20,
     getListenerLatencyMs: () => 30,
@@ -61,7 +61,7 @@ export function createSimulatedPhone({ userId, gateway, clock }) {
 
       async function beforeStorageWrite(operation) {
         await wait(phone.getStorageLatencyMs());
-        if (phone.isStorageFull && operation === 'set') throw new Error('Storage is full');
+        if (operation === phone.failingStorageOperation) throw new Error('Storage is full');
       }
 
       phone.engine = createSyncEngine({

@@ -44,12 +44,14 @@ export function createHandlers(services) {
       if (hasReminder(event.before) || hasReminder(event.after)) {
         await reminders.planReminder(services, event);
       }
-      await household.recordOverdueDay(services, event);
+      await household.recordOverdueChoreChange(services, event);
       await household.updateChoreLimitFlag(services, event);
     },
 
-    handleCompletionCreate: (completion, eventTime) =>
-      reminders.announceCompletion(services, { completion, eventTime }),
+    async handleCompletionCreate(completion, eventTime) {
+      await household.recordLateCompletion(services, { completion, eventTime });
+      await reminders.announceCompletion(services, { completion, eventTime });
+    },
 
     sendDueMessages: () => reminders.sendDueMessages(services),
 

@@ -16,6 +16,7 @@
 /**
  * @typedef {object} PushSender
  * @property {(token: string, message: PushMessage) => Promise<'sent' | 'unregistered'>} send
+ *   `token` is "ios:" and an APNs token, or "android:" and an FCM token; see docs/deploying.md.
  *   Resolves to "unregistered" for a dead token, which is then removed. Rejects on a transient
  *   failure, which is retried.
  */

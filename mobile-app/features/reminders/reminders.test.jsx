@@ -7,8 +7,24 @@ function pressSystemNotification(push, data) {
   return act(async () => handleMessage({ title: 'Title', body: 'Body', data, wasPressed: true }));
 }
 
-test('the permission is first requested when there is a chore', async () => {
-  const { push, callBackend } = await renderApp();
+test('a paired user is registered before there is any chore', async () => {
+  const { callBackend } = await renderApp();
+  expect(callBackend).toHaveBeenCalledWith('registerPushToken', { token: 'device-token' });
+});
+
+test('a token left registered by an offline sign-out is invalidated at the next start', async () => {
+  const { storage } = await renderApp();
+  screen.unmount();
+  const { push } = await renderApp({
+    account: null,
+    beforeStart: ({ services }) => Object.assign(services, { storage }),
+  });
+
+  expect(push.unregister).toHaveBeenCalledTimes(1);
+});
+
+test('a solo user is first asked for the permission when there is a chore', async () => {
+  const { push, callBackend } = await renderApp({ household: { memberIds: ['alex'] } });
   expect(push.requestPermission).not.toHaveBeenCalled();
 
   await press('Add chore');

@@ -18,7 +18,7 @@ export default function ConfirmSheet({
 }) {
   const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isBusy={isBusy} onClose={onClose}>
       <AppText color="textSecondary">{message}</AppText>
       {children}
       <ActionButton

@@ -16,7 +16,13 @@ export default function FormSheet({ title, form, submitLabel, onSubmit, onClose,
   );
 
   return (
-    <Sheet title={title} hasUnsavedInput={form.formState.isDirty} footer={footer} onClose={onClose}>
+    <Sheet
+      title={title}
+      hasUnsavedInput={form.formState.isDirty}
+      isBusy={request.isPending}
+      footer={footer}
+      onClose={onClose}
+    >
       {renderFields(submitForm)}
     </Sheet>
   );

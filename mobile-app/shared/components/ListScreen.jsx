@@ -19,6 +19,8 @@ export default function ListScreen(props) {
       {...props}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      // FlashList throws if the data shrinks while its pool holds an off-screen row.
+      maxItemsInRecyclePool={0}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={{ paddingHorizontal, paddingTop: SPACE.md }}
       ListFooterComponent={BottomSpacer}

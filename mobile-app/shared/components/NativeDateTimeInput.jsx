@@ -1,5 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
@@ -15,10 +14,18 @@ import Touchable from './Touchable.jsx';
 
 const INITIAL_TIME = '18:00';
 
-// The pickers work on device-local Dates. Noon, and a day without a clock change, always exist.
+// The pickers run in UTC: Hermes keeps the zone that the app started in, and they do not.
 const PICKER_MODES = {
-  date: { icon: Calendar, pattern: 'yyyy-MM-dd', toDate: (date) => new Date(`${date}T12:00:00`) },
-  time: { icon: Clock, pattern: 'HH:mm', toDate: (time) => new Date(`2026-01-15T${time}:00`) },
+  date: {
+    icon: Calendar,
+    toDate: (date) => new Date(`${date}T12:00:00Z`),
+    fromDate: (date) => date.toISOString().slice(0, 10),
+  },
+  time: {
+    icon: Clock,
+    toDate: (time) => new Date(`2026-01-15T${time}:00Z`),
+    fromDate: (date) => date.toISOString().slice(11, 16),
+  },
 };
 
 export default function NativeDateTimeInput({
@@ -34,14 +41,15 @@ export default function NativeDateTimeInput({
   const { formatFullDate, formatTime, uses24hourClock } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
 
-  const { icon, pattern, toDate } = PICKER_MODES[mode];
+  const { icon, toDate, fromDate } = PICKER_MODES[mode];
   const formatValue = mode === 'date' ? formatFullDate : formatTime;
   const text = value ? formatValue(value) : placeholder;
   const isInlinePickerShown = isExpanded && Boolean(value);
   const pickerProps = {
     mode,
+    timeZoneName: 'UTC',
     value: toDate(value ?? INITIAL_TIME),
-    onValueChange: (event, date) => onChange(lightFormat(date, pattern)),
+    onValueChange: (event, date) => onChange(fromDate(date)),
   };
 
   function handlePress() {

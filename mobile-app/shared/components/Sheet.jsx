@@ -1,4 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
+import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -14,11 +16,23 @@ const RISE_KEYFRAMES = {
   to: { transform: [{ translateY: 0 }] },
 };
 
-/** A modal bottom sheet, shown while mounted. With `hasUnsavedInput` a tap outside does nothing. */
-export default function Sheet({ title, hasUnsavedInput, footer, onClose, children }) {
+/**
+ * A modal bottom sheet, shown while mounted. With `hasUnsavedInput` a tap outside does not close
+ * it, and with `isBusy` nothing does, so that the outcome of its request is seen.
+ */
+export default function Sheet({ title, hasUnsavedInput, isBusy, footer, onClose, children }) {
   const { t } = useTranslation();
   const { colors, durations } = useAppearance();
   const insets = useSafeAreaInsets();
+
+  // A pressed notification can open another screen while the sheet is up.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+
+  function closeUnlessBusy() {
+    if (!isBusy) onClose();
+  }
+
   const panelStyle = {
     marginTop: insets.top + SPACE.lg,
     paddingBottom: insets.bottom + SPACE.sm,
@@ -34,20 +48,20 @@ export default function Sheet({ title, hasUnsavedInput, footer, onClose, childre
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={closeUnlessBusy}
     >
       <View
         onStartShouldSetResponder={() => !hasUnsavedInput}
-        onResponderRelease={onClose}
+        onResponderRelease={closeUnlessBusy}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
+        <Animated.View onAccessibilityEscape={closeUnlessBusy} style={[styles.panel, panelStyle]}>
           <View style={styles.header}>
             <AppText variant="title" headingLevel={2} style={styles.title}>
               {title}
             </AppText>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            <IconButton icon={X} label={t('common.close')} disabled={isBusy} onPress={onClose} />
           </View>
           <ScrollView
             tabIndex={0}

@@ -7,7 +7,14 @@ import { useAppearance } from '../theme/appearance.jsx';
 const AnimatedPressable = createAnimatedComponent(Pressable);
 
 /** The base of every control: it has a role and a `label`, and shrinks while pressed. */
-export default function Touchable({ label, role = 'button', disabled, onPress, style, ...props }) {
+export default function Touchable({
+  label,
+  role = 'button',
+  disabled = false,
+  onPress,
+  style,
+  ...props
+}) {
   const { durations } = useAppearance();
   const [isPressed, setIsPressed] = useState(false);
 

@@ -1,8 +1,9 @@
 import { countDaysBetween } from '@twomugs/domain';
-import { useCalendars, useLocales } from 'expo-localization';
-import { createContext, use, useMemo } from 'react';
+import { getCalendars, useLocales } from 'expo-localization';
+import { createContext, use, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOnForeground } from '../hooks/useOnForeground.js';
 import { createFormatters } from './createFormatters.js';
 
 const RELATIVE_DAY_KEYS = { [-1]: 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
@@ -14,7 +15,9 @@ export const useFormatters = () => use(FormattersContext);
 export function FormattersProvider({ children }) {
   const { t } = useTranslation();
   const [{ languageTag: locale }] = useLocales();
-  const [{ uses24hourClock, timeZone }] = useCalendars();
+  // useCalendars is not told when the zone or the 24-hour setting changes on Android.
+  const [[{ uses24hourClock, timeZone }], setCalendars] = useState(getCalendars);
+  useOnForeground(() => setCalendars(getCalendars()));
 
   const formatters = useMemo(() => {
     const localeFormatters = createFormatters({ locale, uses24hourClock });

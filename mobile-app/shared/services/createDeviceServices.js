@@ -8,7 +8,7 @@ import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { v4 as createId } from 'uuid';
 
 import { systemClock } from './systemClock.js';
@@ -28,6 +28,10 @@ function createFirebaseHandles(firebaseConfig) {
 function createConnectivity() {
   // The default reachability check polls a Google address.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  // iOS reports no change that happened while the app was in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') NetInfo.refresh();
+  });
   return {
     // `isConnected` is null while unknown, which must not show the offline banner.
     subscribe: (listener) =>

@@ -59,6 +59,12 @@ async function requestPermission(storage) {
   return isGranted(permission) ? 'granted' : 'denied';
 }
 
+// The prefix, "ios" or "android", tells a PushSender whether to use APNs or FCM.
+async function getToken() {
+  const { type, data } = await Notifications.getDevicePushTokenAsync();
+  return `${type}:${data}`;
+}
+
 /** @returns {import('./interfaces.js').PushService} */
 export function createDevicePushService(storage) {
   // The app calls nothing else on a service that reports "unsupported".
@@ -71,7 +77,7 @@ export function createDevicePushService(storage) {
 
   return {
     requestPermission: () => requestPermission(storage),
-    getToken: async () => (await Notifications.getDevicePushTokenAsync()).data,
+    getToken,
     onMessage: subscribeToMessages,
     openSystemSettings: () => Linking.openSettings(),
     unregister: Notifications.unregisterForNotificationsAsync,

@@ -10,7 +10,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
-  getDevicePushTokenAsync: async () => ({ data: 'device-token' }),
+  getDevicePushTokenAsync: async () => ({ type: 'ios', data: 'device-token' }),
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -44,8 +44,8 @@ test('a notification channel is created on Android only', async () => {
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(expectedCallCount);
 });
 
-test("the token is the device's own", async () => {
-  expect(await createService().getToken()).toBe('device-token');
+test("the token is the device's own, prefixed with its platform", async () => {
+  expect(await createService().getToken()).toBe('ios:device-token');
 });
 
 test('a message that arrives in the open app is not marked as pressed', () => {

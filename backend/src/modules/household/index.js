@@ -5,5 +5,5 @@ export { resumeHouseholdJobs } from './householdJobs.js';
 export { regenerateInvite } from './invites.js';
 export { joinHousehold } from './joinHousehold.js';
 export { leaveHousehold } from './leaveHousehold.js';
-export { recordOverdueDay } from './recordOverdueDay.js';
+export { recordLateCompletion, recordOverdueChoreChange } from './recordOverdueDay.js';
 export { updateHousehold } from './updateHousehold.js';

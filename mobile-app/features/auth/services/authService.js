@@ -23,10 +23,18 @@ function toAccount({ uid, email, displayName, providerData }) {
   };
 }
 
-function ignoreMissingLogin(error) {
-  const isMissing =
-    error.code === 'auth/user-not-found' || error.details?.reason === 'account-deleted';
-  if (!isMissing) throw error;
+function ignoreUnknownEmail(error) {
+  if (error.code !== 'auth/user-not-found') throw error;
+}
+
+/** Asks the server about a login. If it no longer exists, Auth also signs out. */
+async function isLoginMissing(user) {
+  try {
+    await user.reload();
+    return false;
+  } catch (error) {
+    return ['auth/user-not-found', 'auth/user-token-expired'].includes(error.code);
+  }
 }
 
 export function createAuthService({ auth, storage, callBackend }) {
@@ -54,24 +62,35 @@ export function createAuthService({ auth, storage, callBackend }) {
       createUserWithEmailAndPassword(auth, email.trim(), password),
     // An unknown address succeeds too, so that the form does not reveal who has an account.
     resetPassword: ({ email }) =>
-      sendPasswordResetEmail(auth, email.trim()).catch(ignoreMissingLogin),
+      sendPasswordResetEmail(auth, email.trim()).catch(ignoreUnknownEmail),
     signInWithCredential: (credential) => signInWithCredential(auth, credential),
     signOut: () => signOut(auth),
 
     /** Renews the login with a password or a social provider's credential. */
-    reauthenticate({ password, credential }) {
+    async reauthenticate({ password, credential }) {
       const user = auth.currentUser;
-      return reauthenticateWithCredential(
-        user,
-        credential ?? EmailAuthProvider.credential(user.email, password),
-      );
+      try {
+        await reauthenticateWithCredential(
+          user,
+          credential ?? EmailAuthProvider.credential(user.email, password),
+        );
+      } catch (error) {
+        // A deleted login fails like a wrong password; this check returns its user to Welcome.
+        await isLoginMissing(user);
+        throw error;
+      }
     },
 
-    /** Needs a recent login. An account that is already gone counts as deleted. */
+    /** Needs a recent login. One that is already gone counts as deleted, even if a reply was lost. */
     async deleteAccount() {
-      await callBackend('deleteAccount').catch(ignoreMissingLogin);
+      const user = auth.currentUser;
+      try {
+        await callBackend('deleteAccount');
+      } catch (error) {
+        if (!(await isLoginMissing(user))) throw error;
+      }
       // The backend has deleted the login by now, so a failure here changes nothing.
-      if (auth.currentUser) await deleteUser(auth.currentUser).catch(() => {});
+      await deleteUser(user).catch(() => {});
       await signOut(auth);
     },
   };

@@ -20,7 +20,7 @@ export default function IntervalStepper({ repeat, interval, onChange }) {
           disabled={interval === 1}
           onPress={() => onChange(interval - 1)}
         />
-        <AppText variant="bodyStrong" isCentered aria-live="polite" style={styles.value}>
+        <AppText variant="bodyStrong" isCentered style={styles.value}>
           {t(`chores.every.${repeat}`, { count: interval })}
         </AppText>
         <IconButton

@@ -1,7 +1,8 @@
-import { hasSameSchedule, listUpcomingDates } from '@twomugs/domain';
+import { hasSameSchedule, isRepeating, listUpcomingDates } from '@twomugs/domain';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../shared/components/AppText.jsx';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement.js';
 import { useColors } from '../../../shared/theme/appearance.jsx';
 import { RADIUS, SPACE } from '../../../shared/theme/tokens.js';
 import { describeSchedule } from '../describeChore.js';
@@ -15,6 +16,9 @@ export default function SchedulePreview({ chore, storedChore, today }) {
   const colors = useColors();
   const wording = useWording();
   const { t, formatters } = wording;
+  const sentence = describeSchedule(chore, today, wording);
+  useAnnouncement(isRepeating(chore) && sentence);
+
   const isRescheduled = !storedChore || !hasSameSchedule(storedChore, chore);
   const remarks = [
     isRescheduled &&
@@ -31,9 +35,9 @@ export default function SchedulePreview({ chore, storedChore, today }) {
       style={[styles.preview, { backgroundColor: colors.brandTint }]}
     >
       <AppText variant="bodyStrong" color="brand">
-        {describeSchedule(chore, today, wording)}
+        {sentence}
       </AppText>
-      {chore.repeat !== 'none' && (
+      {isRepeating(chore) && (
         <View role="list" style={styles.dates}>
           {listUpcomingDates(chore, PREVIEW_DATE_COUNT).map((date) => (
             <View

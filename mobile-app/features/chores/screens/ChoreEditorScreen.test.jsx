@@ -12,10 +12,10 @@ async function openEditorWithTitle(contents) {
   return app;
 }
 
-async function pickInNativePicker(fieldName, deviceDate) {
+async function pickInNativePicker(fieldName, pickedDate) {
   await press(fieldName);
   const picker = Platform.OS === 'android' ? DateTimePickerAndroid.open : DateTimePicker;
-  await act(async () => picker.mock.lastCall[0].onValueChange({}, deviceDate));
+  await act(async () => picker.mock.lastCall[0].onValueChange({}, pickedDate));
 }
 
 test('a title and Save make a one-off for today', async () => {
@@ -28,8 +28,8 @@ test('a title and Save make a one-off for today', async () => {
 
 test('the native pickers set the date and the time', async () => {
   const { listChores } = await openEditorWithTitle();
-  await pickInNativePicker(/^First due date/, new Date(2027, 2, 28, 12));
-  await pickInNativePicker(/^Due time/, new Date(2026, 0, 15, 2, 30));
+  await pickInNativePicker(/^First due date/, new Date('2027-03-28T12:00Z'));
+  await pickInNativePicker(/^Due time/, new Date('2026-01-15T02:30Z'));
   await press('Save');
 
   expect(listChores()).toMatchObject([{ startDate: '2027-03-28', dueTime: '02:30' }]);
@@ -37,7 +37,7 @@ test('the native pickers set the date and the time', async () => {
 
 test('Clear time removes the due time', async () => {
   const { listChores } = await openEditorWithTitle();
-  await pickInNativePicker(/^Due time/, new Date(2026, 0, 15, 19));
+  await pickInNativePicker(/^Due time/, new Date('2026-01-15T19:00Z'));
   await press('Clear time');
   await press('Save');
 

@@ -3,17 +3,22 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useOnForeground } from '../../../shared/hooks/useOnForeground.js';
 import { useServices } from '../../../shared/hooks/useServices.js';
+import { selectUserId } from '../../auth/index.js';
+import { selectPartner } from '../../household/index.js';
 import { selectChores, selectIsOffline, selectUser } from '../../sync/index.js';
 import { setPushStatus } from '../remindersSlice.js';
 
-// Until there is a chore no message could be sent, so the user is not asked before then.
-const selectNeedsPush = (state) =>
-  Boolean(selectUser(state)?.remindersOn) && selectChores(state).length > 0;
+// Without a chore or a partner no message could be sent, so the user is not asked before then.
+function selectNeedsPush(state) {
+  const canReceiveMessages = selectChores(state).length > 0 || selectPartner(state) !== undefined;
+  return Boolean(selectUser(state)?.remindersOn) && canReceiveMessages;
+}
 
 /** Requests the permission and registers this device, and repeats both on return to the app. */
 export function usePushRegistration() {
   const dispatch = useDispatch();
   const { push, reminders } = useServices();
+  const userId = useSelector(selectUserId);
   const needsPush = useSelector(selectNeedsPush);
   const isOffline = useSelector(selectIsOffline);
 
@@ -22,8 +27,8 @@ export function usePushRegistration() {
     const permission = await push.requestPermission();
     dispatch(setPushStatus(permission));
     if (permission !== 'granted' || isOffline) return;
-    await reminders.registerDevice().catch(() => dispatch(setPushStatus('unregistered')));
-  }, [needsPush, isOffline, push, reminders, dispatch]);
+    await reminders.registerDevice(userId).catch(() => dispatch(setPushStatus('unregistered')));
+  }, [userId, needsPush, isOffline, push, reminders, dispatch]);
 
   useOnForeground(updateRegistration);
   useEffect(() => {

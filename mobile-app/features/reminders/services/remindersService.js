@@ -1,21 +1,39 @@
-const UNREGISTER_TIMEOUT_MS = 3000;
+const REGISTRATION_KEY = 'twomugs/pushRegistration';
 
-/** @param {import('../../../shared/services/interfaces.js').PushService} push */
-export function createRemindersService(push, callBackend) {
-  let token = null;
+/** Keeps this device's push token registered to the signed-in user, and to nobody else. */
+export function createRemindersService({ push, storage, callBackend }) {
+  let pendingInvalidation = null;
+
+  const readRegistration = async () => JSON.parse(await storage.getItem(REGISTRATION_KEY));
+
+  async function invalidateToken() {
+    await push.unregister();
+    await storage.removeItem(REGISTRATION_KEY);
+  }
+
+  /** Invalidates a token registered to anyone but `userId`. This needs the network. */
+  async function invalidateFormerToken(userId) {
+    const registration = await readRegistration();
+    if (!registration || registration.userId === userId) return;
+    pendingInvalidation ??= invalidateToken().finally(() => {
+      pendingInvalidation = null;
+    });
+    await pendingInvalidation;
+  }
 
   return {
-    async registerDevice() {
-      token = await push.getToken();
+    invalidateFormerToken,
+
+    async registerDevice(userId) {
+      await invalidateFormerToken(userId);
+      const token = await push.getToken();
+      await storage.setItem(REGISTRATION_KEY, JSON.stringify({ userId, token }));
       await callBackend('registerPushToken', { token });
     },
 
-    /** Never rejects, because signing out must work offline. Either step alone stops the messages. */
-    async unregisterDevice() {
-      push.unregister().catch(() => {});
-      if (token)
-        await callBackend('unregisterPushToken', { token }, UNREGISTER_TIMEOUT_MS).catch(() => {});
-      token = null;
+    async removeTokenFromServer() {
+      const registration = await readRegistration();
+      if (registration) await callBackend('unregisterPushToken', { token: registration.token });
     },
   };
 }

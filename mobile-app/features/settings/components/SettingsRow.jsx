@@ -8,17 +8,10 @@ import TextPair from '../../../shared/components/TextPair.jsx';
 import Touchable from '../../../shared/components/Touchable.jsx';
 
 /** Pressing the row opens `sheet` if it has one, or else calls `onPress` if it has that. */
-export default function SettingsRow({
-  icon,
-  tone,
-  label,
-  value,
-  control,
-  sheet: RowSheet,
-  onPress,
-}) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const handlePress = RowSheet ? () => setIsSheetOpen(true) : onPress;
+export default function SettingsRow({ icon, tone, label, value, control, sheet, onPress }) {
+  // Holds the component itself, so that an open sheet stays if `sheet` changes.
+  const [OpenSheet, setOpenSheet] = useState(null);
+  const handlePress = sheet ? () => setOpenSheet(() => sheet) : onPress;
   const content = (
     <>
       <IconDisc icon={icon} tone={tone} />
@@ -43,7 +36,7 @@ export default function SettingsRow({
         {content}
         <AppIcon icon={ChevronRight} color="textFaint" />
       </Touchable>
-      {isSheetOpen && RowSheet && <RowSheet onClose={() => setIsSheetOpen(false)} />}
+      {OpenSheet && <OpenSheet onClose={() => setOpenSheet(null)} />}
     </>
   );
 }

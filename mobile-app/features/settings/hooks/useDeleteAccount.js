@@ -11,12 +11,11 @@ export function useDeleteAccount() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const userId = useSelector(selectUserId);
-  const { auth, reminders, sync, toasts } = useServices();
+  const { auth, sync, toasts } = useServices();
 
   return async function deleteAccount() {
     dispatch(setDeletingAccount(true));
     try {
-      await reminders.unregisterDevice();
       await auth.deleteAccount();
       await sync.eraseUser(userId);
       toasts.show({ id: 'accountDeletion', tone: 'success', message: t('settings.deleted') });

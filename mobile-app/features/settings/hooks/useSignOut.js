@@ -4,7 +4,8 @@ import { useServices } from '../../../shared/hooks/useServices.js';
 export function useSignOut() {
   const { auth, reminders } = useServices();
   return useRequest(async () => {
-    await reminders.unregisterDevice();
+    // Signing out has to work offline. The token is invalidated on the device afterwards anyway.
+    await reminders.removeTokenFromServer().catch(() => {});
     await auth.signOut();
   });
 }

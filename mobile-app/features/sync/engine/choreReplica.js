@@ -101,6 +101,12 @@ export function createChoreReplica({ clock, readChore, isListening, onChange }) 
       reconcile();
     },
 
+    refreshFinishedChores() {
+      for (const [choreId, chore] of confirmedChores) {
+        if (chore?.status === 'done') refreshChore(choreId);
+      }
+    },
+
     stop: () => cancelVerification?.(),
   };
 }

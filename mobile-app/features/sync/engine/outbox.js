@@ -17,6 +17,7 @@ function isReadable(item) {
 /** One user's unsent changes, in order, each under its own storage key. */
 export function createOutbox({ userId, storage, onStorageError }) {
   const keyPrefix = getOutboxKeyPrefix(userId);
+  const obsoleteKeys = new Set();
   let items = [];
   let unreadableKeys = [];
   let lastSequence = 0;
@@ -53,25 +54,23 @@ export function createOutbox({ userId, storage, onStorageError }) {
 
     /** The changes take effect at once. If storage fails, they are still sent from memory. */
     add(changes) {
-      // `createdAt` cannot order the items, because the device's clock can move back.
-      const newItems = changes.map((change, index) => ({
-        ...change,
-        version: FORMAT_VERSION,
-        sequence: lastSequence + index + 1,
-      }));
-      lastSequence += newItems.length;
+      const newItems = changes.map((change) => {
+        // Follows `createdAt`, but keeps increasing when the device's clock moves back.
+        lastSequence = Math.max(lastSequence + 1, change.createdAt);
+        return { ...change, version: FORMAT_VERSION, sequence: lastSequence };
+      });
       items = [...items, ...newItems];
       const entries = newItems.map((item) => [keyPrefix + item.id, JSON.stringify(item)]);
       enqueueWrite(() => storage.multiSet(entries));
     },
 
-    /** Resolves to false, and keeps the items, if storage fails. */
+    /** A key that storage fails to remove is tried again with the next, so none is left behind. */
     async remove(ids) {
-      const wasRemoved = await enqueueWrite(() =>
-        storage.multiRemove(ids.map((id) => keyPrefix + id)),
-      );
-      if (wasRemoved) items = items.filter((item) => !ids.includes(item.id));
-      return wasRemoved;
+      ids.forEach((id) => obsoleteKeys.add(keyPrefix + id));
+      items = items.filter((item) => !ids.includes(item.id));
+      const keys = [...obsoleteKeys];
+      const wasRemoved = await enqueueWrite(() => storage.multiRemove(keys));
+      if (wasRemoved) keys.forEach((key) => obsoleteKeys.delete(key));
     },
 
     async removeUnreadable() {

@@ -12,8 +12,7 @@ const isRejection = (error) => !error.code || REJECTION_CODES.includes(error.cod
  *
  * @param {object} options
  * @param {(item: object, isRetry: boolean) => Promise<object>} options.sendItem
- * @param {(item: object, result: object) => Promise<boolean>} options.onSent Removes the item from
- *   the outbox, and resolves to whether that succeeded.
+ * @param {(item: object, result: object) => Promise<void>} options.onSent Removes the item.
  */
 export function createOutboxSender({ outbox, clock, sendItem, onSent, onRejected }) {
   const attemptedIds = new Set();
@@ -48,7 +47,8 @@ export function createOutboxSender({ outbox, clock, sendItem, onSent, onRejected
     if (!isRunning) return false;
     try {
       const result = await sendWithRecheck(item);
-      return isRunning && (await onSent(item, result));
+      if (isRunning) await onSent(item, result);
+      return true;
     } catch (error) {
       if (!isRunning || !isRejection(error)) return false;
       rejectedIds.add(item.id);

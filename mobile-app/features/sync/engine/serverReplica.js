@@ -4,6 +4,7 @@ import {
   getHouseholdPath,
   getUserPath,
   getZonedDate,
+  isTimeZone,
 } from '@twomugs/domain';
 
 import { createChoreReplica } from './choreReplica.js';
@@ -73,6 +74,11 @@ export function createServerReplica(options) {
     listRemoved(previous, chores).forEach(reportIfDeleted);
   }
 
+  function handleFinished(chores) {
+    if (chores.length === 0) choreReplica.refreshFinishedChores();
+    updateSummary({ hasFinishedChores: chores.length > 0 });
+  }
+
   function handleTodayCompletions(completions, previous) {
     choreReplica.setTodayCompletions(completions);
     if (previous) onActivities(listCompletionActivities(previous, completions, getPartnerId()));
@@ -83,15 +89,14 @@ export function createServerReplica(options) {
     const householdId = getHouseholdId();
     if (!householdId) return targets;
 
-    const handleFinished = (chores) => updateSummary({ hasFinishedChores: chores.length > 0 });
     targets.push(
       { path: getHouseholdPath(householdId), onResult: handleHousehold },
       { query: queryFinishedChores(householdId, 1), onResult: handleFinished },
       { query: queryLiveChores(householdId), onResult: handleLiveChores },
     );
-    if (!summary.household) return targets;
+    const timezone = summary.household?.timezone;
+    if (!isTimeZone(timezone)) return targets;
 
-    const { timezone } = summary.household;
     const since = getDayStart(getZonedDate(clock.now(), timezone), timezone);
     return [
       ...targets,

@@ -103,11 +103,10 @@ export function createSyncEngine(options) {
     removeChanges(droppedItems.map(({ id }) => id));
   }
 
-  async function removeChanges(ids) {
-    const wasRemoved = await outbox.remove(ids);
+  function removeChanges(ids) {
+    outbox.remove(ids);
     publishView();
     sender.sendPendingNow();
-    return wasRemoved;
   }
 
   function sendItem(item, isRetry) {
@@ -127,7 +126,7 @@ export function createSyncEngine(options) {
     // The result is stored before the item is removed, so that a kill cannot revert the row.
     saveSnapshot();
     await snapshotStore.waitForWrites();
-    return removeChanges([item.id]);
+    removeChanges([item.id]);
   }
 
   function handleRejected(item) {

@@ -3,7 +3,7 @@ import { createSyncEngine, EMPTY_VIEW } from '../engine/syncEngine.js';
 
 /** Runs one sync engine, for whoever is signed in. Takes the engine's options but `userId`. */
 export function createSyncService(engineOptions) {
-  const { storage, onView } = engineOptions;
+  const { storage, onView, onNotice } = engineOptions;
   let currentUserId = null;
   let engine = null;
   let lastCleanup = Promise.resolve();
@@ -11,7 +11,9 @@ export function createSyncService(engineOptions) {
   // The outbox stays, to be sent when that user signs in again.
   async function endSession(userId, userEngine) {
     await userEngine.stop();
-    await removeEntries(storage, getSnapshotKeyPrefix(userId));
+    await removeEntries(storage, getSnapshotKeyPrefix(userId)).catch(() =>
+      onNotice({ type: 'storageFailed' }),
+    );
   }
 
   async function switchUser(userId) {

@@ -37,8 +37,9 @@ describe('completing', () => {
 
     expect(screen.getByRole('checkbox', { name: 'Dishes' })).toBeChecked();
     expect(impactAsync).toHaveBeenCalledTimes(1);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
       'Dishes. Done. Next: Tomorrow',
+      { queue: true },
     );
   });
 
