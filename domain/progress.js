@@ -34,11 +34,15 @@ export function summarizeMemberProgress(completions, { userId, weekStarts, timeZ
   return { weeklyCounts, totalCount: counted.length, onTimeRate };
 }
 
-/** Days since a chore was last overdue; 0 while one is. */
-export function countStreakDays({ household, chores, lastLateCompletion, now }) {
+/**
+ * Days since a chore was last overdue; 0 while one is. `completions`, newest first, need only cover
+ * those that the server has not yet recorded in `lastOverdueOn`.
+ */
+export function countStreakDays({ household, chores, completions, now }) {
   const { timezone, createdAt, lastOverdueOn } = household;
   if (chores.some((chore) => isOverdue(chore, now, timezone))) return 0;
 
+  const lastLateCompletion = completions.find(({ onTime, isMoved }) => !onTime && !isMoved);
   const lastOverdueDate = [
     addDays(getZonedDate(createdAt, timezone), -1),
     lastOverdueOn,

@@ -46,19 +46,23 @@ describe('summarizeMemberProgress', () => {
 });
 
 describe('countStreakDays on 14 January, for a household created on 4 January', () => {
-  const lastLateCompletion = buildCompletion({ completedAt: getTimestamp('2027-01-09 00:30') });
+  const completions = [
+    buildCompletion(),
+    buildCompletion({ completedAt: getTimestamp('2027-01-09 00:30'), onTime: false }),
+  ];
   const household = buildHousehold({ lastOverdueOn: '2027-01-12' });
 
   for (const [description, overrides, expectedDays] of [
     ['nothing was ever overdue', {}, 11],
     ['a chore is overdue', { chores: [buildChore()] }, 0],
-    ['the last late completion was on 9 January', { lastLateCompletion }, 5],
-    ['an overdue chore was paused on 12 January', { lastLateCompletion, household }, 2],
+    ['the last late completion was on 9 January', { completions }, 5],
+    ['an overdue chore was paused on 12 January', { completions, household }, 2],
   ]) {
     test(`is ${expectedDays} when ${description}`, () => {
       const streakDays = countStreakDays({
         household: buildHousehold(),
         chores: [buildChore({ nextDue: '2027-01-18' })],
+        completions: [buildCompletion()],
         now: parseZonedTime('2027-01-14 10:00'),
         ...overrides,
       });

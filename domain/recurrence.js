@@ -1,4 +1,4 @@
-import { addDays, fromDayNumber, getLaterDate } from './calendarDate.js';
+import { addDays, fromDayNumber, getLaterDate, toDayNumber } from './calendarDate.js';
 import { createSeries } from './series.js';
 
 export const isRepeating = (chore) => chore.repeat !== 'none';
@@ -13,7 +13,10 @@ export function firstOccurrence(chore, onOrAfter) {
 /** The first occurrence later than `after`, or null for a one-off that has none left. */
 export function nextOccurrence(chore, after) {
   if (!isRepeating(chore)) return chore.startDate > after ? chore.startDate : null;
-  return firstOccurrence(chore, addDays(after, 1));
+  const { countBefore, getDayNumber } = createSeries(chore);
+  const index = countBefore(after);
+  const dayNumber = getDayNumber(index);
+  return fromDayNumber(dayNumber > toDayNumber(after) ? dayNumber : getDayNumber(index + 1));
 }
 
 /** Up to `count` due dates, beginning with `nextDue`. */

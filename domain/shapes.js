@@ -80,6 +80,7 @@
  * @property {boolean} onTime
  * @property {'done' | 'skipped'} kind
  * @property {CalendarDate} [throughDate] The last occurrence that a catch-up skipped.
+ * @property {boolean} [isMoved] Set by the server on history brought from a solo household.
  * @property {string} [choreTitle] Names the chore after it is finished or deleted.
  * @property {Pick<Chore, 'nextDue' | 'status' | 'lastCompletionId' | 'lastOccurrence'>} [before]
  * @property {Pick<Chore, 'nextDue' | 'status'>} [after]

@@ -16,11 +16,7 @@ for (const {
   path,
   filters: [[field]],
   descendingBy,
-} of [
-  queryFinishedChores('home', 1),
-  queryCompletions('home', { choreId: 'bins' }),
-  queryCompletions('home', { isLate: true }),
-]) {
+} of [queryFinishedChores('home', 1), queryCompletions('home', { choreId: 'bins' })]) {
   const expectedIndex = `${path.split('/').at(-1)}, ${field} ASCENDING, ${descendingBy} DESCENDING`;
   test(`the index (${expectedIndex}) is declared`, () => {
     assert.ok(declaredIndexes.includes(expectedIndex));

@@ -4,6 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_CONTENT_WIDTH, SPACE } from '../theme/tokens.js';
 import BottomSpacer from './BottomSpacer.jsx';
 
+// FlashList's default on phones; in a browser it would render twice as far off screen.
+const DRAW_DISTANCE = 250;
 // Anchoring would scroll the list after a row that moves to a later section.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -19,6 +21,7 @@ export default function ListScreen(props) {
       {...props}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      drawDistance={DRAW_DISTANCE}
       // FlashList throws if the data shrinks while its pool holds an off-screen row.
       maxItemsInRecyclePool={0}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

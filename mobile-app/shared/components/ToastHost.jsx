@@ -1,5 +1,6 @@
 import { useEffect, useRef, useSyncExternalStore } from 'react';
-import { Easing, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -9,9 +10,14 @@ import { CENTERED_COLUMN, SHADOW, SPACE, TAB_BAR } from '../theme/tokens.js';
 import Surface from './Surface.jsx';
 import ToastRow from './ToastRow.jsx';
 
+const RISE_KEYFRAMES = {
+  from: { transform: [{ translateY: SPACE.lg }] },
+  to: { transform: [{ translateY: 0 }] },
+};
+
 function ToastEntries() {
   const { toasts } = useServices();
-  const { colors } = useAppearance();
+  const { colors, durations } = useAppearance();
   const entries = useSyncExternalStore(toasts.subscribe, toasts.getEntries);
   const maxHeight = useWindowDimensions().height / 3;
   const scrollViewRef = useRef(null);
@@ -19,20 +25,24 @@ function ToastEntries() {
   return (
     <View role="status" style={styles.region}>
       {entries.length > 0 && (
-        <Surface
-          onLayout={({ nativeEvent }) => toasts.setHeight(nativeEvent.layout.height)}
-          style={[styles.toast, { maxHeight, borderColor: colors.outline }]}
+        <Animated.View
+          style={{ animationName: RISE_KEYFRAMES, animationDuration: durations.sheet }}
         >
-          <ScrollView
-            ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
-            onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+          <Surface
+            onLayout={({ nativeEvent }) => toasts.setHeight(nativeEvent.layout.height)}
+            style={[styles.toast, { maxHeight, borderColor: colors.outline }]}
           >
-            {entries.map((entry) => (
-              <ToastRow key={entry.id} entry={entry} onDismiss={toasts.dismiss} />
-            ))}
-          </ScrollView>
-        </Surface>
+            <ScrollView
+              ref={scrollViewRef}
+              keyboardShouldPersistTaps="handled"
+              onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+            >
+              {entries.map((entry) => (
+                <ToastRow key={entry.id} entry={entry} onDismiss={toasts.dismiss} />
+              ))}
+            </ScrollView>
+          </Surface>
+        </Animated.View>
       )}
     </View>
   );
@@ -43,29 +53,21 @@ const TOAST_CONFIG = { [TOAST_TYPE]: () => <ToastEntries /> };
 
 /** Shows the toast queue's entries in one toast above the tab bar. */
 export default function ToastHost() {
-  const { toasts } = useServices();
-  const { durations } = useAppearance();
   const insets = useSafeAreaInsets();
-  const isVisible = useSyncExternalStore(toasts.subscribe, () => toasts.getEntries().length > 0);
+  const bottomOffset = insets.bottom + TAB_BAR.bottomMargin + TAB_BAR.height + SPACE.sm;
 
+  // It stays shown, and is empty between entries: a live region has to exist before its text.
   useEffect(() => {
-    if (isVisible) Toast.show({ type: TOAST_TYPE });
-    else Toast.hide();
-  }, [isVisible]);
+    Toast.show({ type: TOAST_TYPE, bottomOffset });
+  }, [bottomOffset]);
 
   return (
     <Toast
       config={TOAST_CONFIG}
       type={TOAST_TYPE}
       position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR.bottomMargin + TAB_BAR.height + SPACE.sm}
       autoHide={false}
       swipeable={false}
-      animationConfig={{
-        type: 'timing',
-        duration: durations.press,
-        easing: Easing.out(Easing.exp),
-      }}
     />
   );
 }

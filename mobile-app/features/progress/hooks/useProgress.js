@@ -18,33 +18,17 @@ export function useProgress(weekCount) {
   const householdMembers = useSelector(selectMembers);
 
   const weekStarts = useMemo(() => listWeekStarts(today, weekCount), [today, weekCount]);
-  const period = useCompletions({ since: getDayStart(weekStarts[0], timeZone) });
-  // The streak can reach back further than the period.
-  const lastLate = useCompletions({ isLate: true, maxCount: 1 });
-  const listeners = [period.listener, lastLate.listener];
+  const { completions, listener } = useCompletions({ since: getDayStart(weekStarts[0], timeZone) });
 
   const members = useMemo(
     () =>
       householdMembers.map((member) => ({
         ...member,
-        ...summarizeMemberProgress(period.completions, { userId: member.id, weekStarts, timeZone }),
+        ...summarizeMemberProgress(completions, { userId: member.id, weekStarts, timeZone }),
       })),
-    [householdMembers, period.completions, weekStarts, timeZone],
+    [householdMembers, completions, weekStarts, timeZone],
   );
 
-  return {
-    weekStarts,
-    members,
-    streakDays: countStreakDays({
-      household,
-      chores,
-      now,
-      lastLateCompletion: lastLate.completions[0],
-    }),
-    listener: {
-      isLoaded: listeners.every(({ isLoaded }) => isLoaded),
-      hasFailed: listeners.some(({ hasFailed }) => hasFailed),
-      retry: () => listeners.forEach(({ retry }) => retry()),
-    },
-  };
+  const streakDays = countStreakDays({ household, chores, completions, now });
+  return { weekStarts, members, streakDays, listener };
 }

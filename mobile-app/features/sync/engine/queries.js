@@ -12,19 +12,17 @@ export function queryFinishedChores(householdId, maxCount) {
 }
 
 /**
- * @typedef {object} CompletionCriteria Set one of the first three.
+ * @typedef {object} CompletionCriteria Set `choreId` or `since`.
  * @property {string} [choreId]
  * @property {number} [since] Earliest `completedAt`.
- * @property {boolean} [isLate]
  * @property {number} [maxCount]
  */
 
 /** @param {CompletionCriteria} criteria */
-export function queryCompletions(householdId, { choreId, since, isLate, maxCount }) {
+export function queryCompletions(householdId, { choreId, since, maxCount }) {
   const filters = [
     choreId && ['choreId', '==', choreId],
     since && ['completedAt', '>=', new Date(since)],
-    isLate && ['onTime', '==', false],
   ].filter(Boolean);
   return { path: getCompletionsPath(householdId), filters, descendingBy: 'completedAt', maxCount };
 }
@@ -34,11 +32,10 @@ export function queryCompletions(householdId, { choreId, since, isLate, maxCount
  *
  * @param {CompletionCriteria} criteria
  */
-export function filterCompletions(completions, { choreId, since, isLate, maxCount }) {
+export function filterCompletions(completions, { choreId, since, maxCount }) {
   return completions
     .filter((completion) => !choreId || completion.choreId === choreId)
     .filter((completion) => !since || completion.completedAt >= since)
-    .filter((completion) => !isLate || !completion.onTime)
     .sort((first, second) => second.completedAt - first.completedAt)
     .slice(0, maxCount);
 }

@@ -12,11 +12,8 @@ import { useSyncEngine } from './useSyncEngine.js';
  *
  * @param {import('../engine/queries.js').CompletionCriteria} criteria
  */
-export function useCompletions({ choreId, since, isLate, maxCount }) {
-  const criteria = useMemo(
-    () => ({ choreId, since, isLate, maxCount }),
-    [choreId, since, isLate, maxCount],
-  );
+export function useCompletions({ choreId, since, maxCount }) {
+  const criteria = useMemo(() => ({ choreId, since, maxCount }), [choreId, since, maxCount]);
   const { result, ...listener } = useScreenListener(useSyncEngine().watchCompletions, criteria);
   const knownCompletions = useSelector(selectKnownCompletions);
 

@@ -1,5 +1,5 @@
 import { addDays, planCatchUp } from '@twomugs/domain';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -37,10 +37,8 @@ export default function TodayScreen() {
   const isLoaded = useSelector(selectHasLoadedChores) && filter !== null;
   const [isCatchUpOpen, setIsCatchUpOpen] = useState(false);
 
-  const catchUpChores = useMemo(() => {
-    const overdueChores = items.find(({ section }) => section === 'overdue')?.chores ?? [];
-    return overdueChores.filter((chore) => planCatchUp(chore, today));
-  }, [items, today]);
+  const overdueChores = items.find(({ section }) => section === 'overdue')?.chores ?? [];
+  const canCatchUp = (chore) => planCatchUp(chore, today) !== null;
 
   function renderItem({ item }) {
     switch (item.type) {
@@ -55,12 +53,12 @@ export default function TodayScreen() {
           />
         );
       case 'section': {
-        const canCatchUp = item.section === 'overdue' && catchUpChores.length > 0;
+        const offersCatchUp = item.section === 'overdue' && overdueChores.some(canCatchUp);
         return (
           <SectionHeading
             section={item.section}
             count={item.chores.length}
-            onCatchUp={canCatchUp ? () => setIsCatchUpOpen(true) : null}
+            onCatchUp={offersCatchUp ? () => setIsCatchUpOpen(true) : null}
           />
         );
       }
@@ -87,7 +85,7 @@ export default function TodayScreen() {
       />
       {isCatchUpOpen && (
         <CatchUpSheet
-          chores={catchUpChores}
+          chores={overdueChores.filter(canCatchUp)}
           today={today}
           onClose={() => setIsCatchUpOpen(false)}
         />
