@@ -3,7 +3,6 @@ const UNTRANSPILED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
   '@?firebase',
   '@reduxjs',
   'react-redux',

@@ -5,16 +5,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const measureScreen = () => ({ x: 0, y: 0, width: 390, height: 844 });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: measureScreen,
-    measureFirstChildLayout: measureScreen,
-    measureItemLayout: () => ({ ...measureScreen(), height: 72 }),
-  };
-});
-
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),

@@ -1,32 +1,27 @@
-import { FlashList } from '@shopify/flash-list';
-import { useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import { MAX_CONTENT_WIDTH, SPACE } from '../theme/tokens.js';
+import { CENTERED_COLUMN, DURATION_MS, SPACE } from '../theme/tokens.js';
 import BottomSpacer from './BottomSpacer.jsx';
 
-// FlashList's default on phones; in a browser it would render twice as far off screen.
-const DRAW_DISTANCE = 250;
-// Anchoring would scroll the list after a row that moves to a later section.
-const NO_SCROLL_ANCHORING = { disabled: true };
+// Rows slide into a gap, unless motion is reduced. In a browser it would force a layout per row.
+const ROW_TRANSITION =
+  Platform.OS === 'web' ? undefined : LinearTransition.duration(DURATION_MS.rowExit);
 
-const getItemKey = (item) => item.key;
-const getItemType = (item) => item.type;
-
-/** A recycling list of `{ key, type }` items; only the visible ones are rendered. */
+/** A list of items with a `key`. Only those within a screen of the viewport are rendered. */
 export default function ListScreen(props) {
-  const { width } = useWindowDimensions();
-  const paddingHorizontal = SPACE.md + Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
   return (
-    <FlashList
+    <Animated.FlatList
       {...props}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      drawDistance={DRAW_DISTANCE}
-      // FlashList throws if the data shrinks while its pool holds an off-screen row.
-      maxItemsInRecyclePool={0}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      contentContainerStyle={{ paddingHorizontal, paddingTop: SPACE.md }}
+      initialNumToRender={9}
+      windowSize={3}
+      itemLayoutAnimation={ROW_TRANSITION}
+      contentContainerStyle={styles.content}
       ListFooterComponent={BottomSpacer}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { ...CENTERED_COLUMN, paddingHorizontal: SPACE.md, paddingTop: SPACE.md },
+});

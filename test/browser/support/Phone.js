@@ -127,11 +127,8 @@ export class Phone {
   /** The names of Today's headings and rows, top to bottom. */
   readAgenda() {
     const entries = this.page.locator('h2, h3, [role=checkbox]').filter({ visible: true });
-    // A recycling list keeps its rows in no particular document order.
     return entries.evaluateAll((elements) =>
-      elements
-        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-        .map((element) => element.ariaLabel ?? element.textContent),
+      elements.map((element) => element.ariaLabel ?? element.textContent),
     );
   }
 

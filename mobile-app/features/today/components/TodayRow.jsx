@@ -45,11 +45,11 @@ function TodayRow({ chore, lateness, isExiting, onComplete, onSkip, onOpen }) {
     ...(isRepeating(chore) && { skip: () => onSkip(chore) }),
   };
 
-  // The fade ends as the list closes the gap. A recycled row reappears without a transition.
+  // The fade ends as the list closes the gap. A repeating chore then reappears at its next date.
   const exitStyle = {
     opacity: isExiting ? 0 : 1,
     transitionProperty: 'opacity',
-    transitionDuration: isExiting ? durations.rowExit : 0,
+    transitionDuration: durations.rowExit,
     transitionDelay: isExiting ? DOUBLE_TAP_WINDOW_MS - durations.rowExit : 0,
   };
 
