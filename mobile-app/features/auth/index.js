@@ -7,4 +7,4 @@ export {
 } from './authSlice.js';
 export { validatePassword } from './credentialRules.js';
 export { default as WelcomeScreen } from './screens/WelcomeScreen.jsx';
-export { createAuthService } from './services/authService.js';
+export { createAuthService } from './services/createAuthService.js';

@@ -1,6 +1,6 @@
 import * as domain from '@twomugs/domain';
 
-import { playHaptic } from '../../shared/services/haptics.js';
+import { playHaptic } from '../../shared/services/playHaptic.js';
 
 /** Everything that a user can do to a chore, each with its haptic and toast. */
 export function createChoreActions({ engine, clock, toasts, createId, t, formatters }) {
