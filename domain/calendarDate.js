@@ -1,38 +1,54 @@
-// Arithmetic on `YYYY-MM-DD` strings. Everything runs in UTC, so the device's zone has no effect.
-import { daysInWeek, millisecondsInDay, monthsInYear } from 'date-fns/constants';
+// Arithmetic on `YYYY-MM-DD` strings. It uses no Date, so the device's zone has no effect.
+import { daysInWeek, daysInYear, monthsInYear } from 'date-fns/constants';
 
+const EPOCH_YEAR = 1970;
 const EPOCH_WEEKDAY = 4; // 1970-01-01 was a Thursday.
-
-export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+const DAYS_BEFORE_MONTH = [0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334];
+const FEBRUARY_INDEX = 1;
 
 const padTwoDigits = (value) => (value < 10 ? `0${value}` : value);
+const countLeapYearsThrough = (year) =>
+  Math.floor(year / 4) - Math.floor(year / 100) + Math.floor(year / 400);
 
 export const getYear = (date) => Number(date.slice(0, 4));
-const getMonthIndex = (date) => Number(date.slice(5, 7)) - 1;
-export const getMonthDay = (date) => Number(date.slice(8, 10));
+export const getMonthDay = (date) => readTwoDigits(date, 8);
 
-/** Days since 1970-01-01. */
-export function toDayNumber(date) {
-  return Date.UTC(getYear(date), getMonthIndex(date), getMonthDay(date)) / millisecondsInDay;
-}
-
-export function fromDayNumber(dayNumber) {
-  const midnight = new Date(dayNumber * millisecondsInDay);
-  const month = padTwoDigits(midnight.getUTCMonth() + 1);
-  return `${midnight.getUTCFullYear()}-${month}-${padTwoDigits(midnight.getUTCDate())}`;
+function readTwoDigits(text, index) {
+  return 10 * Number(text[index]) + Number(text[index + 1]);
 }
 
 /** Months since January of year 0. */
 export function toMonthNumber(date) {
-  return getYear(date) * monthsInYear + getMonthIndex(date);
+  return getYear(date) * monthsInYear + readTwoDigits(date, 5) - 1;
+}
+
+/** The day number of a month's first day. */
+function getMonthStart(monthNumber) {
+  const year = Math.floor(monthNumber / monthsInYear);
+  const monthIndex = monthNumber % monthsInYear;
+  const lastFebruaryYear = monthIndex > FEBRUARY_INDEX ? year : year - 1;
+  const leapDayCount = countLeapYearsThrough(lastFebruaryYear) - countLeapYearsThrough(EPOCH_YEAR);
+  return (year - EPOCH_YEAR) * 365 + leapDayCount + DAYS_BEFORE_MONTH[monthIndex];
+}
+
+/** Days since 1970-01-01. */
+export function toDayNumber(date) {
+  return getMonthStart(toMonthNumber(date)) + getMonthDay(date) - 1;
+}
+
+export function fromDayNumber(dayNumber) {
+  // The average month length gives the month to within one, so the search starts one above.
+  let monthNumber = Math.floor((EPOCH_YEAR + dayNumber / daysInYear) * monthsInYear) + 1;
+  while (getMonthStart(monthNumber) > dayNumber) monthNumber -= 1;
+
+  const month = padTwoDigits((monthNumber % monthsInYear) + 1);
+  const monthDay = padTwoDigits(dayNumber - getMonthStart(monthNumber) + 1);
+  return `${Math.floor(monthNumber / monthsInYear)}-${month}-${monthDay}`;
 }
 
 /** The day number of `monthDay` in a month, or of that month's last day if it is shorter. */
 export function clampToMonth(monthNumber, monthDay) {
-  const year = Math.floor(monthNumber / monthsInYear);
-  const monthIndex = monthNumber % monthsInYear;
-  const lastDayMs = Date.UTC(year, monthIndex + 1, 0);
-  return Math.min(Date.UTC(year, monthIndex, monthDay), lastDayMs) / millisecondsInDay;
+  return Math.min(getMonthStart(monthNumber) + monthDay, getMonthStart(monthNumber + 1)) - 1;
 }
 
 export function addDays(date, dayCount) {
