@@ -6,6 +6,8 @@ const EPOCH_WEEKDAY = 4; // 1970-01-01 was a Thursday.
 const DAYS_BEFORE_MONTH = [0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334];
 const FEBRUARY_INDEX = 1;
 
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
 const padTwoDigits = (value) => (value < 10 ? `0${value}` : value);
 const countLeapYearsThrough = (year) =>
   Math.floor(year / 4) - Math.floor(year / 100) + Math.floor(year / 400);

@@ -63,11 +63,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
-  compact: { minHeight: MIN_TARGET_SIZE },
+  compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACE.md },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },
 });

@@ -30,7 +30,10 @@ function ToastEntries() {
         >
           <Surface
             onLayout={({ nativeEvent }) => toasts.setHeight(nativeEvent.layout.height)}
-            style={[styles.toast, { maxHeight, borderColor: colors.outline }]}
+            style={[
+              styles.toast,
+              { maxHeight, backgroundColor: colors.brandTint, borderColor: colors.brand },
+            ]}
           >
             <ScrollView
               ref={scrollViewRef}

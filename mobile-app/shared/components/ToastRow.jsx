@@ -45,7 +45,6 @@ function ToastRow({ entry, onDismiss }) {
         <ActionButton
           label={action.label}
           spokenLabel={title && `${action.label}: ${title}`}
-          variant="tinted"
           isCompact
           onPress={createPressHandler(action.onPress)}
         />
