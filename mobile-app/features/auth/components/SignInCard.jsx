@@ -122,6 +122,11 @@ export default function SignInCard() {
 const styles = StyleSheet.create({
   card: { padding: SPACE.lg },
   actions: { gap: SPACE.sm },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: SPACE.md,
+  },
   link: { paddingHorizontal: 0 },
 });
