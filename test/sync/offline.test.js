@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 
 import * as domain from '@twomugs/domain';
 
@@ -129,6 +129,30 @@ test('a write that the SDK has queued is not sent again', async () => {
   await waitForSync();
 
   assert.equal(alex.queuedWriteCount, 1);
+});
+
+describe('a create that is replayed after its reply was lost', () => {
+  async function replayCreateAfter(partnerRequests) {
+    const { alex, sam, clock, waitForSync } = await startCouple();
+    alex.lostReplyCount = 1;
+    alex.submit(requestNewChore);
+    await clock.advance(200);
+    alex.kill();
+    partnerRequests.forEach((createRequest) => sam.submit(createRequest, 'new'));
+    await waitForSync();
+    await alex.start();
+    await waitForSync();
+    return sam.getChore('new');
+  }
+
+  test("keeps the partner's edit", async () => {
+    const chore = await replayCreateAfter([createEditRequest({ notes: 'Glass' })]);
+    assert.equal(chore.notes, 'Glass');
+  });
+
+  test('does not restore a chore that was completed and deleted', async () => {
+    assert.equal(await replayCreateAfter([domain.requestComplete, domain.requestDelete]), null);
+  });
 });
 
 test('a sent completion survives a kill before the listener reports it', async () => {

@@ -3,11 +3,10 @@ export const RADIUS = { badge: 10, control: 16, card: 24, sheet: 32, pill: 999 }
 export const DURATION_MS = { press: 100, rowExit: 200, sheet: 250, standard: 300 };
 
 export const MIN_TARGET_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 640;
 export const TAB_BAR = { height: 56, sideMargin: 20, bottomMargin: 12, clearance: 100 };
 
 /** Keeps a column readable on a tablet. */
-export const CENTERED_COLUMN = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' };
+export const CENTERED_COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center' };
 
 export const SHADOW = {
   low: '0 2px 8px rgba(139, 92, 246, 0.05)',
