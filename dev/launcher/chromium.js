@@ -14,9 +14,14 @@ export function getChromiumOptions() {
   const executablePath = process.env.CHROMIUM_PATH ?? findChromiumOnPath();
   if (!executablePath)
     throw new Error('Chromium was not found. Put it on PATH or set CHROMIUM_PATH.');
-  // Resolves no name but the local ones, so that neither Chromium nor an SDK leaves the machine.
+  // An emulated GPU would take most of the processor.
+  // The resolver rule allows no name but the local ones, so that neither Chromium nor an SDK leaves the machine.
   return {
     executablePath,
-    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+    args: [
+      '--disable-gpu',
+      '--disable-software-rasterizer',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    ],
   };
 }

@@ -3,7 +3,7 @@ import { addDays, decodeSnapshot, getCompletionsPath, getUserPath } from '@twomu
 
 import { createRange, MONDAY_MORNING, parseZonedTime } from '../support/fixtures.js';
 import { buildLogin } from '../support/seedHousehold.js';
-import { test } from './support/test.js';
+import { test } from '../browser/support/test.js';
 
 const FIRST_DATE = '2027-01-11';
 const OFFLINE_DAY = 4;

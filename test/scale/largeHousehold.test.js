@@ -5,7 +5,7 @@ import { writeChores, writeCompletions } from '../../dev/writeDocuments.js';
 import { findInDatabase } from '../support/findInDatabase.js';
 import { ALEX, MONDAY_MORNING, SAM } from '../support/fixtures.js';
 import { generateHouseholdData } from '../support/generateHouseholdData.js';
-import { startPairedBackend } from './backendHarness.js';
+import { startPairedBackend } from '../backend/backendHarness.js';
 
 // The two steps share one household because writing it takes most of the time.
 test('a household with 500 chores and 20,000 completions', async (context) => {
