@@ -4,7 +4,7 @@ import { readdirSync } from 'node:fs';
 import { runWithEmulators } from '../dev/launcher/emulators.js';
 import { runCommand } from '../dev/launcher/runCommand.js';
 import { selectByArguments } from './support/selectByArguments.js';
-import { CONFIGURED_RELEASE_BUILD, EMULATOR_BUILD, exportWebBuild } from './support/webBuilds.js';
+import { exportEmulatorBuild, exportReleaseBuild } from './support/appBuilds.js';
 
 function runNodeTests(directories, signal) {
   const testFiles = directories.flatMap((directory) =>
@@ -19,7 +19,7 @@ function runNodeTests(directories, signal) {
 }
 
 async function runBrowserTests(directory) {
-  await exportWebBuild(EMULATOR_BUILD);
+  await exportEmulatorBuild();
   await runWithEmulators({}, (signal) => runCommand(['playwright', 'test', directory], { signal }));
 }
 
@@ -32,8 +32,8 @@ const DEFAULT_SUITES = {
   browser: () => runBrowserTests('test/browser'),
 
   async release() {
-    await runCommand(['npm', 'run', 'build']);
-    await exportWebBuild(CONFIGURED_RELEASE_BUILD);
+    await runCommand(['npm', 'run', 'build', '--workspace=backend']);
+    await exportReleaseBuild('all');
     await runCommand(['playwright', 'test', 'test/release']);
   },
 };

@@ -6,7 +6,7 @@ import { expect, test } from '@playwright/test';
 import { PROJECT_ID, PUSH_MESSAGES, PUSH_PERMISSION_KEY } from '../../dev/addresses.js';
 import { TEST_LOGINS } from '../../dev/demo/testLogins.js';
 import { serveDirectory } from '../support/staticServer.js';
-import { CONFIGURED_RELEASE_BUILD } from '../support/webBuilds.js';
+import { RELEASE_BUILD_DIRECTORY } from '../support/appBuilds.js';
 
 // One string from each part of dev/. Strings survive both minification and bytecode.
 const DEV_STRINGS = [
@@ -27,8 +27,9 @@ function readDirectoryContents(directory) {
 }
 
 for (const directory of [
-  ...['android', 'ios', 'web'].map((platform) => `mobile-app/dist/_expo/static/js/${platform}`),
-  CONFIGURED_RELEASE_BUILD.directory,
+  ...['android', 'ios', 'web'].map(
+    (platform) => `${RELEASE_BUILD_DIRECTORY}/_expo/static/js/${platform}`,
+  ),
   'backend/dist',
 ]) {
   test(`${directory} holds the product and nothing from dev/`, () => {
@@ -47,7 +48,7 @@ test('the built functions include both schedules', async () => {
 });
 
 test('the web build, given settings, opens on Welcome without stand-ins', async ({ page }) => {
-  const server = await serveDirectory(CONFIGURED_RELEASE_BUILD.directory);
+  const server = await serveDirectory(RELEASE_BUILD_DIRECTORY);
   await page.goto(server.url);
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();

@@ -4,7 +4,7 @@ import { PROJECT_ID } from '../../../dev/addresses.js';
 import { connectToProject } from '../../support/emulatorProject.js';
 import { seedHousehold } from '../../support/seedHousehold.js';
 import { serveDirectory } from '../../support/staticServer.js';
-import { EMULATOR_BUILD } from '../../support/webBuilds.js';
+import { EMULATOR_BUILD_DIRECTORY } from '../../support/appBuilds.js';
 import { Phone } from './Phone.js';
 
 // What Chromium and the Firestore SDK log about a failed or rejected request.
@@ -13,7 +13,7 @@ const NETWORK_LOG_PATTERN = /Failed to load resource|@firebase\/firestore/;
 export const test = baseTest.extend({
   appUrl: [
     async ({}, provide) => {
-      const server = await serveDirectory(EMULATOR_BUILD.directory);
+      const server = await serveDirectory(EMULATOR_BUILD_DIRECTORY);
       await provide(server.url);
       server.close();
     },
