@@ -31,7 +31,7 @@ function Page({ children }) {
   );
 }
 
-/** What every screen stands on: fonts, colors, formats, safe areas and the error boundary. */
+/** Provides fonts, colors, formats, safe areas and the error boundary. */
 export default function AppFrame({ children }) {
   const [hasLoadedFonts, fontError] = useFonts(FONT_ASSETS);
   // A browser swaps fonts in as they load; a phone has to have them before it draws text.

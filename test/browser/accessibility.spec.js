@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { PAST_MORNING } from '../support/fixtures.js';
 import { TOUR_CONTENTS, tourHousehold, tourOnboarding } from './support/screenTour.js';
 import { test } from './support/test.js';
 
@@ -19,7 +20,7 @@ const createInspector =
 
 for (const colorScheme of ['light', 'dark']) {
   test(`onboarding has no axe violation in ${colorScheme}`, async ({ openPhone }) => {
-    const phone = await openPhone({ colorScheme, time: null });
+    const phone = await openPhone({ colorScheme, time: PAST_MORNING });
     await tourOnboarding(phone, createInspector(phone));
   });
 

@@ -1,14 +1,12 @@
 import { expect } from '@playwright/test';
 import { createHandlers } from '@twomugs/backend/createHandlers';
 
+import { PAST_MORNING } from '../support/fixtures.js';
 import { buildLogin, seedHousehold } from '../support/seedHousehold.js';
 import { test } from './support/test.js';
 
-// The backend dates invite codes by the real clock.
-const REAL_CLOCK = { time: null };
-
-async function openNewAccount(openPhone, name, device) {
-  const phone = await openPhone({ ...REAL_CLOCK, ...device });
+async function openNewAccount(openPhone, name) {
+  const phone = await openPhone({ time: PAST_MORNING });
   await phone.createAccount(buildLogin(name));
   return phone;
 }
@@ -68,7 +66,7 @@ test('a code made 49 h ago reads "Code expired", not offline', async ({ project,
 });
 
 test('a solo user regenerates, copies and shares a code from Today', async ({ startHousehold }) => {
-  const device = { ...REAL_CLOCK, permissions: ['clipboard-read', 'clipboard-write'] };
+  const device = { time: PAST_MORNING, permissions: ['clipboard-read', 'clipboard-write'] };
   const { alex } = await startHousehold({ isSolo: true, device });
   const readClipboard = () => alex.page.evaluate(() => navigator.clipboard.readText());
   await alex.press('Invite your partner');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { addDays, decodeSnapshot, getCompletionsPath, getUserPath } from '@twomugs/domain';
 
-import { createRange, MONDAY_MORNING, parseZonedTime } from '../support/fixtures.js';
+import { createRange, MONDAY_MORNING, parseZonedTime, PAST_MORNING } from '../support/fixtures.js';
 import { buildLogin } from '../support/seedHousehold.js';
 import { test } from '../browser/support/test.js';
 
@@ -41,8 +41,7 @@ test('a couple lives through a month with a day offline, a holiday and a trip', 
 }) => {
   test.slow();
   const logins = ['alex', 'sam'].map(buildLogin);
-  // An invite code is dated by the real clock, and has to look valid to these phones.
-  const device = { time: new Date('2026-01-01') };
+  const device = { time: PAST_MORNING };
   const phones = [await openPhone(device), await openPhone(device)];
   const [alex] = phones;
 

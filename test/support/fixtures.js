@@ -13,6 +13,8 @@ export function parseZonedTime(text, timeZone = BERLIN) {
 
 // 11 January 2027 is a Monday.
 export const MONDAY_MORNING = parseZonedTime('2027-01-11 10:00');
+// The backend dates an invite code by the real clock, so to a phone at this time it is never expired.
+export const PAST_MORNING = parseZonedTime('2026-01-05 10:00');
 const CREATED_AT = parseZonedTime('2027-01-04 09:00').getTime();
 
 export function buildFields(overrides) {

@@ -32,7 +32,7 @@ function describeStatus(chore, { now, timeZone, today }, wording) {
   };
 }
 
-/** Where a chore stands, and the actions on its current occurrence. */
+/** A chore's status or due date, and the actions on its current occurrence. */
 export default function NextDueCard({ chore, onComplete, onSkip, onCatchUp }) {
   const wording = useWording();
   const { t, formatters } = wording;

@@ -13,7 +13,7 @@ import { RADIUS, SPACE } from '../../../shared/theme/tokens.js';
 import { selectMembers } from '../../household/index.js';
 import DayLogSheet from './DayLogSheet.jsx';
 
-/** How the day stands, as one bar that both partners fill. Opens the log of who did what. */
+/** Today's completed and remaining counts, with a bar segment per member. Opens the day's log. */
 function DaySummary({ completions, remainingCount }) {
   const { t } = useTranslation();
   const { colors, durations } = useAppearance();
