@@ -2,6 +2,7 @@ import { addDays } from './calendarDate.js';
 import { dueState } from './dueState.js';
 import { getZonedDate } from './householdTime.js';
 import { compareStrings } from './text.js';
+import { compareByTitle } from './titleOrder.js';
 
 const UPCOMING_DAY_COUNT = 7;
 const UNTIMED_SORT_KEY = '24:00';
@@ -10,8 +11,7 @@ function compareByDueMoment(first, second) {
   return (
     compareStrings(first.nextDue, second.nextDue) ||
     compareStrings(first.dueTime ?? UNTIMED_SORT_KEY, second.dueTime ?? UNTIMED_SORT_KEY) ||
-    compareStrings(first.title.toLowerCase(), second.title.toLowerCase()) ||
-    compareStrings(first.id, second.id)
+    compareByTitle(first, second)
   );
 }
 
@@ -27,6 +27,14 @@ export function buildAgenda(chores, now, timeZone) {
     .sort(compareByDueMoment);
 
   const agenda = { overdue: [], today: [], upcoming: [] };
-  for (const chore of listedChores) agenda[dueState(chore, now, timeZone)].push(chore);
+  let section;
+  for (const [index, chore] of listedChores.entries()) {
+    // Chores with the same due moment are adjacent, and share one due state.
+    const previous = listedChores[index - 1];
+    if (chore.nextDue !== previous?.nextDue || chore.dueTime !== previous.dueTime) {
+      section = agenda[dueState(chore, now, timeZone)];
+    }
+    section.push(chore);
+  }
   return agenda;
 }

@@ -21,9 +21,12 @@ function getSortKey(chore) {
 }
 
 /** Alphabetical order that ignores case, accents and leading emoji, and reads digits as numbers. */
-export function sortByTitle(chores) {
-  return [...chores].sort(
-    (first, second) =>
-      compareStrings(getSortKey(first), getSortKey(second)) || compareStrings(first.id, second.id),
+export function compareByTitle(first, second) {
+  return (
+    compareStrings(getSortKey(first), getSortKey(second)) || compareStrings(first.id, second.id)
   );
+}
+
+export function sortByTitle(chores) {
+  return [...chores].sort(compareByTitle);
 }
